@@ -1,0 +1,57 @@
+import { z } from 'zod';
+
+import { existingPasswordSchema, userSchema } from './account.ts';
+import { LIMITS } from './limits.ts';
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(LIMITS.emailLength)
+  .pipe(z.email('must be an email address'));
+
+/** Checks the form only. The server checks the numbering plan and converts to E.164. */
+export const phoneSchema = z
+  .string()
+  .max(LIMITS.phoneLength)
+  // Contact apps wrap a copied number in invisible direction marks (category Cf).
+  .overwrite((phone) => phone.replace(/[\s./()\p{Pd}\p{Cf}]/gu, '').replace(/^00/, '+'))
+  .regex(/^\+\d{6,16}$/, 'must be a phone number with its country code, such as +14155550123');
+
+export const signInCodeSchema = z
+  .string()
+  .overwrite((code) => code.replace(/[\s-]/g, ''))
+  .regex(
+    new RegExp(`^\\d{${LIMITS.signInCodeLength}}$`),
+    `must be ${LIMITS.signInCodeLength} digits`,
+  );
+
+const addressShape = { email: emailSchema.optional(), phone: phoneSchema.optional() };
+const ONE_ADDRESS_MESSAGE = 'exactly one of email and phone is required';
+
+function hasOneAddress({ email, phone }: { email?: string; phone?: string }): boolean {
+  return (email === undefined) !== (phone === undefined);
+}
+
+export const requestCodeSchema = z
+  .strictObject(addressShape)
+  .refine(hasOneAddress, ONE_ADDRESS_MESSAGE);
+export type RequestCode = z.output<typeof requestCodeSchema>;
+
+export const verifyCodeSchema = z
+  .strictObject({ ...addressShape, code: signInCodeSchema })
+  .refine(hasOneAddress, ONE_ADDRESS_MESSAGE);
+export type VerifyCode = z.output<typeof verifyCodeSchema>;
+
+export const loginSchema = z.strictObject({ email: emailSchema, password: existingPasswordSchema });
+export type Login = z.output<typeof loginSchema>;
+
+export const signInResultSchema = z.object({
+  token: z.string(),
+  user: userSchema,
+  isNew: z.boolean(),
+});
+export type SignInResult = z.output<typeof signInResultSchema>;
+
+export const authMethodsSchema = z.object({ sms: z.boolean() });
+export type AuthMethods = z.output<typeof authMethodsSchema>;

@@ -1,0 +1,22 @@
+import { DEFAULT_LANGUAGE, type Language } from '@gingham/contract';
+import { createInstance, type TFunction } from 'i18next';
+
+import { en } from './locales/en.ts';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+const i18n = createInstance();
+await i18n.init({
+  resources: { en: { translation: en } },
+  fallbackLng: DEFAULT_LANGUAGE,
+  // Templates escape on output; plain-text mail must not be escaped.
+  interpolation: { escapeValue: false },
+});
+
+export function getTranslator(language: Language): TFunction {
+  return i18n.getFixedT(language);
+}

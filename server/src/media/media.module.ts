@@ -1,0 +1,6 @@
+import { Module } from '@nestjs/common';
+
+import { MediaStorage } from './media-storage.ts';
+
+@Module({ providers: [MediaStorage], exports: [MediaStorage] })
+export class MediaModule {}

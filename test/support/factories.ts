@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+
+import type { CreateSpot, Photo, Spot } from '@gingham/contract';
+import sharp from 'sharp';
+
+import { generateToken, hashToken } from '../../server/src/auth/session-token.ts';
+import { sessions } from '../../server/src/database/schema/auth.ts';
+import { users } from '../../server/src/database/schema/users.ts';
+import type { Backend } from './backend.ts';
+
+export type TestUser = Awaited<ReturnType<typeof createUser>>;
+
+/** A lawn in Golden Gate Park, where the preview's map has streets. */
+export const DEFAULT_POSITION = { lat: 37.7694, lng: -122.4573 };
+
+/** Inserts a user with a session, as after a sign-in by code. */
+export async function createUser(
+  backend: Backend,
+  fields: Partial<typeof users.$inferInsert> = {},
+) {
+  const { orm } = backend.database;
+  const [user] = await orm
+    .insert(users)
+    .values({ email: `${randomUUID()}@example.com`, displayName: 'Test user', ...fields })
+    .returning();
+  const token = generateToken();
+  await orm
+    .insert(sessions)
+    .values({ tokenHash: hashToken(token), userId: user.id, method: 'code' });
+  return { ...user, token };
+}
+
+export function createModerator(backend: Backend) {
+  return createUser(backend, { role: 'moderator', displayName: 'Test moderator' });
+}
+
+export async function createSpot(
+  backend: Backend,
+  owner: TestUser,
+  fields: Partial<CreateSpot> = {},
+): Promise<Spot> {
+  const response = await backend
+    .request(owner)
+    .post('/spots')
+    .send({ type: 'bench', ...DEFAULT_POSITION, ...fields })
+    .expect(201);
+  return response.body;
+}
+
+export function createImage({ width = 80, height = 60, background = 'seagreen' } = {}) {
+  return sharp({ create: { width, height, channels: 3, background } });
+}
+
+export async function createPhoto(backend: Backend, owner: TestUser, spot: Spot): Promise<Photo> {
+  const response = await backend
+    .request(owner)
+    .post(`/spots/${spot.id}/photos`)
+    .attach('file', await createImage().jpeg().toBuffer(), 'photo.jpg')
+    .expect(201);
+  return response.body;
+}
+
+/** Reports `spot` once from each of `reporterCount` new users, and returns those users. */
+export async function createReports(
+  backend: Backend,
+  spot: Spot,
+  reporterCount: number,
+  fields = {},
+) {
+  const reporters = [];
+  for (let index = 0; index < reporterCount; index += 1) {
+    const reporter = await createUser(backend);
+    await backend
+      .request(reporter)
+      .post(`/spots/${spot.id}/reports`)
+      .send({ reason: 'not_exist', ...fields })
+      .expect(201);
+    reporters.push(reporter);
+  }
+  return reporters;
+}

@@ -9,7 +9,9 @@ export const SUN_EXPOSURE_STRIDE = 2 ** SPOT_ATTRIBUTES.length;
 
 /** Scaling these types' ranks down keeps benches and bins from dominating a sample. */
 const SCARCE_TYPES: SpotType[] = ['table', 'viewpoint', 'fountain', 'toilet'];
-const SCARCE_RANK_FACTOR = 0.25;
+
+/** Even with the highest draw, a toilet among 1,000 benches misses the sample with odds of 4e-14. */
+const SCARCE_RANK_FACTOR = 0.2;
 
 // PostgreSQL refuses enum casts in a generated column, hence CASE.
 function buildOrdinalExpression(columnName: string, values: readonly string[]): string {

@@ -3,8 +3,17 @@ import { z } from 'zod';
 import { existingPasswordSchema, userSchema } from './account.ts';
 import { LIMITS } from './limits.ts';
 
+/**
+ * Contact and mail apps wrap copied text in invisible direction marks (category Cf), and East Asian
+ * keyboards type full-width forms of ASCII characters.
+ */
+function normalizeIdentifier(text: string): string {
+  return text.normalize('NFKC').replace(/\p{Cf}/gu, '');
+}
+
 export const emailSchema = z
   .string()
+  .overwrite(normalizeIdentifier)
   .trim()
   .toLowerCase()
   .max(LIMITS.emailLength)
@@ -14,13 +23,14 @@ export const emailSchema = z
 export const phoneSchema = z
   .string()
   .max(LIMITS.phoneLength)
-  // Contact apps wrap a copied number in invisible direction marks (category Cf).
-  .overwrite((phone) => phone.replace(/[\s./()\p{Pd}\p{Cf}]/gu, '').replace(/^00/, '+'))
+  .overwrite(normalizeIdentifier)
+  .overwrite((phone) => phone.replace(/[\s./()\p{Pd}]/gu, '').replace(/^00/, '+'))
   .regex(/^\+\d{6,16}$/, 'must be a phone number with its country code, such as +14155550123');
 
 export const signInCodeSchema = z
   .string()
-  .overwrite((code) => code.replace(/[\s-]/g, ''))
+  .overwrite(normalizeIdentifier)
+  .overwrite((code) => code.replace(/[\s\p{Pd}]/gu, ''))
   .regex(
     new RegExp(`^\\d{${LIMITS.signInCodeLength}}$`),
     `must be ${LIMITS.signInCodeLength} digits`,

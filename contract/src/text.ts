@@ -2,15 +2,18 @@ import { z } from 'zod';
 
 // Control characters other than tab and line feed. Under the `u` flag the surrogate range
 // matches unpaired surrogates only, which UTF-8 cannot encode.
-// eslint-disable-next-line no-control-regex
 const UNSTORABLE_CHARACTER = /[\u0000-\u0008\u000B-\u001F\u007F\uD800-\uDFFF]/u;
+
+// Category Cf holds the invisible format characters, such as the zero-width space.
+const BLANK_TEXT = /^[\s\p{Cf}]*$/u;
 
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 
-/** Composes accents, converts line endings to LF and trims. */
+/** Composes accents, converts line endings to LF and trims. Invisible text becomes empty. */
 export function normalizeText(text: string): string {
+  if (BLANK_TEXT.test(text)) return '';
   return text.normalize('NFC').replace(/\r\n?/g, '\n').trim();
 }
 

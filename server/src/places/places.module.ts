@@ -1,4 +1,7 @@
 import { Module } from '@nestjs/common';
 
-@Module({})
+import { PlacesController } from './places.controller.ts';
+import { PlacesService } from './places.service.ts';
+
+@Module({ controllers: [PlacesController], providers: [PlacesService] })
 export class PlacesModule {}

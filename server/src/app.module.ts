@@ -7,6 +7,8 @@ import { BlocksModule } from './blocks/blocks.module.ts';
 import { DatabaseModule } from './database/database.module.ts';
 import { FavouritesModule } from './favourites/favourites.module.ts';
 import { HealthModule } from './health/health.module.ts';
+import { ShutdownDeadline } from './http/shutdown-deadline.ts';
+import { MaintenanceModule } from './maintenance/maintenance.module.ts';
 import { ModerationModule } from './moderation/moderation.module.ts';
 import { PagesModule } from './pages/pages.module.ts';
 import { PhotosModule } from './photos/photos.module.ts';
@@ -31,7 +33,9 @@ import { SpotsModule } from './spots/spots.module.ts';
     ModerationModule,
     PlacesModule,
     PagesModule,
+    MaintenanceModule,
   ],
+  providers: [ShutdownDeadline],
 })
 export class AppModule {
   static forRoot(settings: Settings): DynamicModule {

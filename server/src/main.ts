@@ -3,7 +3,7 @@ import { startServer } from './start-server.ts';
 
 try {
   const app = await startServer(parseSettings(process.env));
-  app.enableShutdownHooks();
+  app.enableShutdownHooks(['SIGTERM', 'SIGINT'], { useProcessExit: true });
 } catch (error) {
   if (!(error instanceof SettingsError)) throw error;
   console.error(error.message);

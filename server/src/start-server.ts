@@ -10,12 +10,12 @@ import { pino } from 'pino';
 import { AppModule } from './app.module.ts';
 import { ApiErrorFilter } from './http/api-error.filter.ts';
 import { serveOpenApi } from './http/openapi.ts';
+import { rejectOversizedBody, TEXT_BODY_OPTIONS } from './http/request-body.ts';
 import { createValidationPipe } from './http/validation.pipe.ts';
 import { createNestLogger } from './logging/nest-logger.ts';
 import { createRequestLogger } from './logging/request-logger.ts';
-import type { Settings } from './settings/settings.ts';
-
-const BODY_SIZE_LIMIT = '16kb';
+import { type Settings, SettingsError } from './settings/settings.ts';
+import { isSystemError } from './system-error.ts';
 
 export interface ServerOptions {
   /** Origins whose scripts may call the API. The phone app needs none. */
@@ -27,6 +27,20 @@ const preventCaching: RequestHandler = (_request, response, next) => {
   next();
 };
 
+async function startListening(
+  app: NestExpressApplication,
+  { HOST, PORT }: Settings,
+): Promise<void> {
+  await app.init();
+  try {
+    await app.listen(PORT, HOST);
+  } catch (error) {
+    await app.close();
+    if (!isSystemError(error)) throw error;
+    throw new SettingsError(`HOST and PORT: cannot listen on ${HOST}:${PORT} (${error.code})`);
+  }
+}
+
 export async function startServer(
   settings: Settings,
   { corsOrigins }: ServerOptions = {},
@@ -36,7 +50,6 @@ export async function startServer(
     logger: createNestLogger(logger),
     bodyParser: false,
     abortOnError: false,
-    return503OnClosing: true,
   });
 
   app.set('trust proxy', settings.TRUST_PROXY ?? 0);
@@ -46,13 +59,13 @@ export async function startServer(
   // Link previews on other sites embed photos.
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
   if (corsOrigins) app.enableCors({ origin: corsOrigins, exposedHeaders: ['Retry-After'] });
-  app.use(compression(), preventCaching);
-  app.useBodyParser('json', { limit: BODY_SIZE_LIMIT });
+  app.use(compression(), preventCaching, rejectOversizedBody);
+  app.useBodyParser('json', TEXT_BODY_OPTIONS);
   app.useGlobalPipes(createValidationPipe());
   app.useGlobalFilters(new ApiErrorFilter());
   serveOpenApi(app);
 
-  await app.listen(settings.PORT, settings.HOST);
+  await startListening(app, settings);
   logger.info({ url: await app.getUrl() }, 'listening');
   return app;
 }

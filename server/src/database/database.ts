@@ -1,5 +1,6 @@
+import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
-import type { PgDatabase } from 'drizzle-orm/pg-core';
+import type { PgDatabase, PgTransactionConfig } from 'drizzle-orm/pg-core';
 import { Pool, type PoolConfig } from 'pg';
 
 /** Drizzle's class serves as both the type and the injection token. */
@@ -11,6 +12,7 @@ export type Transaction = Parameters<Parameters<NodePgDatabase['transaction']>[0
 export type Executor = PgDatabase<NodePgQueryResultHKT>;
 
 const CONNECTION_TIMEOUT_MS = 5000;
+const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
 
 // JIT compilation costs several times the map query's run time. UTC fixes the offset in JSON.
 const SESSION_OPTIONS = '-c jit=off -c timezone=UTC';
@@ -31,6 +33,28 @@ export function createPool(databaseUrl: string, config: PoolConfig = {}): Pool {
   return pool;
 }
 
+/** Like `pool.query`, destroys the connection after a failed query: its state is then unknown. */
+async function runPooledTransaction<Result>(
+  pool: Pool,
+  callback: (transaction: Transaction) => Promise<Result>,
+  config?: PgTransactionConfig,
+): Promise<Result> {
+  const client = await pool.connect();
+  try {
+    const result = await drizzle(client, DRIZZLE_CONFIG).transaction(callback, config);
+    client.release();
+    return result;
+  } catch (error) {
+    const shouldDestroy = error instanceof DrizzleQueryError;
+    client.release(shouldDestroy);
+    throw error;
+  }
+}
+
 export function createDatabase(pool: Pool): NodePgDatabase {
-  return drizzle({ client: pool, casing: 'snake_case' });
+  const database = drizzle(pool, DRIZZLE_CONFIG);
+  // Drizzle 0.45 leaks the pooled client when BEGIN fails, and returns it to the pool with its
+  // transaction still open when ROLLBACK times out.
+  database.transaction = (callback, config) => runPooledTransaction(pool, callback, config);
+  return database;
 }

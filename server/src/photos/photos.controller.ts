@@ -34,23 +34,17 @@ import { CurrentUser, Public, type Viewer } from '../http/access.decorators.ts';
 import { createValidationError } from '../http/api-error.ts';
 import { IdParam } from '../http/id-param.decorator.ts';
 import { PhotosService } from './photos.service.ts';
-import { UploadCleanupInterceptor } from './upload-cleanup.interceptor.ts';
+import { RawUploadInterceptor } from './raw-upload.interceptor.ts';
+import { sendPhotoFile } from './send-photo-file.ts';
 
 const BINARY_SCHEMA = { type: 'string', format: 'binary' };
-
-/** `no-cache` makes a client revalidate, so that a photo disappears when its spot is hidden. */
-const SEND_FILE_OPTIONS = {
-  headers: { 'Cache-Control': 'private, no-cache' },
-  dotfiles: 'allow',
-  acceptRanges: false,
-} as const;
 
 @Controller()
 export class PhotosController {
   constructor(private readonly photos: PhotosService) {}
 
   @Post('spots/:id/photos')
-  @UseInterceptors(UploadCleanupInterceptor, FileInterceptor('file'))
+  @UseInterceptors(RawUploadInterceptor, FileInterceptor('file'))
   @ApiConsumes('multipart/form-data')
   @ApiBody({
     schema: {
@@ -84,7 +78,7 @@ export class PhotosController {
     @Query({ schema: photoQuerySchema }) { size }: PhotoQuery,
     @Res() response: Response,
   ): Promise<void> {
-    response.sendFile(await this.photos.getPhotoPath(photoId, size, viewer), SEND_FILE_OPTIONS);
+    await sendPhotoFile(response, await this.photos.getPhotoPath(photoId, size, viewer));
   }
 
   @Delete('photos/:id')

@@ -1,8 +1,8 @@
 import { Module } from '@nestjs/common';
 import { MulterModule } from '@nestjs/platform-express';
 
-import { MediaStorage } from '../media/media-storage.ts';
 import { MediaModule } from '../media/media.module.ts';
+import { UploadStorage } from '../media/upload-storage.ts';
 import { RateLimitsModule } from '../rate-limits/rate-limits.module.ts';
 import { PhotosController } from './photos.controller.ts';
 import { PhotosService } from './photos.service.ts';
@@ -14,7 +14,7 @@ import { createUploadOptions } from './upload-options.ts';
     RateLimitsModule,
     MulterModule.registerAsync({
       imports: [MediaModule],
-      inject: [MediaStorage],
+      inject: [UploadStorage],
       useFactory: createUploadOptions,
     }),
   ],

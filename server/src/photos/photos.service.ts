@@ -122,6 +122,7 @@ export class PhotosService {
       const check = await checkUpload(transaction, target);
       if ('existingPhoto' in check) return { photo: check.existingPhoto, isNew: false };
 
+      await this.media.claimPhoto(transaction, file.storageKey);
       const { owner, spotId, photoId } = target;
       const { photo } = await transaction
         .insert(photos)

@@ -1,8 +1,9 @@
 import { Injectable } from '@nestjs/common';
-import { getTableName } from 'drizzle-orm';
+import { getTableName, lte } from 'drizzle-orm';
 import { Pool } from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
+import { Database } from '../database/database.ts';
 import { rateLimits } from '../database/schema/rate-limits.ts';
 import { ApiError } from '../http/api-error.ts';
 import { KeyedHasher } from '../settings/keyed-hasher.ts';
@@ -17,6 +18,7 @@ export interface RateLimitCounter {
 @Injectable()
 export class RateLimitsService {
   constructor(
+    private readonly database: Database,
     private readonly pool: Pool,
     private readonly hasher: KeyedHasher,
   ) {}
@@ -37,6 +39,10 @@ export class RateLimitsService {
     for (const { rule, subject } of counters) {
       await this.createLimiter(rule).reward(this.hasher.hashValues(...subject));
     }
+  }
+
+  async deleteExpiredCounters(): Promise<void> {
+    await this.database.delete(rateLimits).where(lte(rateLimits.expire, Date.now()));
   }
 
   private createLimiter(rule: RateLimitRule): RateLimiterPostgres {

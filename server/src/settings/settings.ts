@@ -5,10 +5,18 @@ import { z } from 'zod';
 export const SETTINGS = Symbol('SETTINGS');
 
 const databaseSettingsSchema = z.object({
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgresql:// URL'),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, { error: 'must be a postgresql:// URL', abort: true })
+    // The host may be empty after a user name, when a `host` parameter names a Unix socket.
+    .refine(
+      (url) => URL.canParse(url.replace('@/', '@localhost/')),
+      'must be a valid URL, with special characters in the password percent-encoded',
+    ),
 });
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
+const timeoutMsSchema = z.coerce.number().pipe(z.int32().positive());
 
 const settingsSchema = databaseSettingsSchema
   .extend({
@@ -23,8 +31,9 @@ const settingsSchema = databaseSettingsSchema
     TRUST_PROXY: z.coerce.number().int().min(0).optional(),
     SMS_GATEWAY_URL: httpUrlSchema.optional(),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
-    STATEMENT_TIMEOUT_MS: z.coerce.number().int().positive().default(10_000),
-    DELIVERY_TIMEOUT_MS: z.coerce.number().int().positive().default(10_000),
+    STATEMENT_TIMEOUT_MS: timeoutMsSchema.default(10_000),
+    DELIVERY_TIMEOUT_MS: timeoutMsSchema.default(10_000),
+    SHUTDOWN_TIMEOUT_MS: timeoutMsSchema.default(20_000),
     IOS_APP_ID: z
       .string()
       .regex(/^[A-Z0-9]{10}\.[\w.-]+$/, 'must be TEAM_ID.BUNDLE_ID')
@@ -51,7 +60,12 @@ const settingsSchema = databaseSettingsSchema
 export type Settings = z.output<typeof settingsSchema>;
 export type Environment = Record<string, string | undefined>;
 
-export class SettingsError extends Error {}
+export class SettingsError extends Error {
+  /** Each of `problems` starts with the name of a setting. */
+  constructor(...problems: string[]) {
+    super(`Invalid settings. ${problems.join('; ')}`);
+  }
+}
 
 function parseEnvironment<Output>(schema: z.ZodType<Output>, environment: Environment): Output {
   const nonBlankEntries = Object.entries(environment)
@@ -63,7 +77,7 @@ function parseEnvironment<Output>(schema: z.ZodType<Output>, environment: Enviro
   if (result.success) return result.data;
 
   const problems = result.error.issues.map((issue) => `${String(issue.path[0])}: ${issue.message}`);
-  throw new SettingsError(`Invalid settings. ${problems.join('; ')}`);
+  throw new SettingsError(...problems);
 }
 
 export function parseSettings(environment: Environment): Settings {

@@ -1,6 +1,6 @@
 import type { ReportState, Spot } from '@gingham/contract';
 import { Injectable } from '@nestjs/common';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
 
 import { Database } from '../database/database.ts';
 import { moderationActions } from '../database/schema/moderation-actions.ts';
@@ -16,23 +16,24 @@ import { runSpotTransaction, type SpotTransaction } from '../spots/spot-write-lo
 type ReviewAction = 'hide' | 'restore' | 'dismiss';
 
 interface ReviewEffect {
-  /** The state that the spot's open reports move to. */
-  reportState: ReportState;
+  /** The spot's reports in any of the states `from` move to the state `to`. */
+  reportTransition: { from: ReportState[]; to: ReportState };
   updateStatus: (transaction: SpotTransaction, isReviewedSpot: SQL) => Promise<void>;
 }
 
 const EFFECT_BY_ACTION: Record<ReviewAction, ReviewEffect> = {
   hide: {
-    reportState: 'actioned',
+    reportTransition: { from: ['open'], to: 'actioned' },
     updateStatus: (transaction, isReviewedSpot) =>
       hideSpots(transaction, [isReviewedSpot], 'moderator'),
   },
   restore: {
-    reportState: 'dismissed',
+    // Overturns upheld reports too, or they would show as the reasons for a later hiding.
+    reportTransition: { from: ['open', 'actioned'], to: 'dismissed' },
     updateStatus: (transaction, isReviewedSpot) => unhideSpots(transaction, [isReviewedSpot]),
   },
   dismiss: {
-    reportState: 'dismissed',
+    reportTransition: { from: ['open'], to: 'dismissed' },
     updateStatus: (transaction, isReviewedSpot) =>
       unhideSpots(transaction, [isReviewedSpot, eq(spots.hiddenReason, 'reports')]),
   },
@@ -43,13 +44,13 @@ export class ReviewsService {
   constructor(private readonly database: Database) {}
 
   reviewSpot(moderator: UserRow, spotId: string, action: ReviewAction): Promise<Spot> {
-    const { reportState, updateStatus } = EFFECT_BY_ACTION[action];
+    const { reportTransition, updateStatus } = EFFECT_BY_ACTION[action];
     return runSpotTransaction(this.database, async (transaction) => {
       await getVisibleSpotRow(transaction, spotId, moderator);
       await transaction
         .update(reports)
-        .set({ state: reportState })
-        .where(and(eq(reports.spotId, spotId), eq(reports.state, 'open')));
+        .set({ state: reportTransition.to })
+        .where(and(eq(reports.spotId, spotId), inArray(reports.state, reportTransition.from)));
       await recountOpenReports(transaction, [spotId]);
       await updateStatus(transaction, eq(spots.id, spotId));
       await transaction

@@ -3,6 +3,10 @@ import { Inject, Injectable } from '@nestjs/common';
 import { SETTINGS, type Settings } from '../settings/settings.ts';
 import type { Sms, SmsSender } from './sms-sender.ts';
 
+/** Matches a character that the Latin part of the GSM 03.38 alphabet lacks. */
+const NON_GSM_CHARACTER = /[^\n -_a-~¡£¤¥§¿ÄÅÆÇÉÑÖØÜßàäåæèéìñòöøùü€]/;
+const UCS2_CODING = '2';
+
 /** Calls Kannel's `sendsms` interface. SMS_GATEWAY_URL carries `username`, `password` and `from`. */
 @Injectable()
 export class KannelSmsSender implements SmsSender {
@@ -20,6 +24,8 @@ export class KannelSmsSender implements SmsSender {
     url.searchParams.set('to', to);
     url.searchParams.set('text', text);
     url.searchParams.set('charset', 'UTF-8');
+    // Kannel's default coding replaces such a character with "?". UCS-2 fits less into a message.
+    if (NON_GSM_CHARACTER.test(text)) url.searchParams.set('coding', UCS2_CODING);
     const response = await fetch(url, { signal: AbortSignal.timeout(DELIVERY_TIMEOUT_MS) });
     await response.body?.cancel();
     if (!response.ok) throw new Error(`The SMS gateway responded with status ${response.status}`);

@@ -5,6 +5,7 @@ import sharp from 'sharp';
 
 import { generateToken, hashToken } from '../../server/src/auth/session-token.ts';
 import { sessions } from '../../server/src/database/schema/auth.ts';
+import { spots } from '../../server/src/database/schema/spots.ts';
 import { users } from '../../server/src/database/schema/users.ts';
 import type { Backend } from './backend.ts';
 
@@ -13,21 +14,29 @@ export type TestUser = Awaited<ReturnType<typeof createUser>>;
 /** A lawn in Golden Gate Park, where the preview's map has streets. */
 export const DEFAULT_POSITION = { lat: 37.7694, lng: -122.4573 };
 
+export function generateEmail() {
+  return `${randomUUID()}@example.com`;
+}
+
+/** Inserts a session, as after a sign-in by code on another device. */
+export async function createSession(backend: Backend, user: { id: string }) {
+  const token = generateToken();
+  await backend.database.orm
+    .insert(sessions)
+    .values({ tokenHash: hashToken(token), userId: user.id, method: 'code' });
+  return { token };
+}
+
 /** Inserts a user with a session, as after a sign-in by code. */
 export async function createUser(
   backend: Backend,
   fields: Partial<typeof users.$inferInsert> = {},
 ) {
-  const { orm } = backend.database;
-  const [user] = await orm
+  const [user] = await backend.database.orm
     .insert(users)
-    .values({ email: `${randomUUID()}@example.com`, displayName: 'Test user', ...fields })
+    .values({ email: generateEmail(), displayName: 'Test user', ...fields })
     .returning();
-  const token = generateToken();
-  await orm
-    .insert(sessions)
-    .values({ tokenHash: hashToken(token), userId: user.id, method: 'code' });
-  return { ...user, token };
+  return { ...user, ...(await createSession(backend, user)) };
 }
 
 export function createModerator(backend: Backend) {
@@ -45,6 +54,20 @@ export async function createSpot(
     .send({ type: 'bench', ...DEFAULT_POSITION, ...fields })
     .expect(201);
   return response.body;
+}
+
+/** Inserts rows directly, which bypasses the daily limit and leaves `near` unset. */
+export function insertSpots(
+  backend: Backend,
+  owner: TestUser,
+  spotCount: number,
+  fields: Partial<typeof spots.$inferInsert> = {},
+) {
+  const row = { type: 'bench' as const, ...DEFAULT_POSITION, ownerId: owner.id, ...fields };
+  return backend.database.orm
+    .insert(spots)
+    .values(Array.from({ length: spotCount }, () => row))
+    .returning({ id: spots.id });
 }
 
 export function createImage({ width = 80, height = 60, background = 'seagreen' } = {}) {

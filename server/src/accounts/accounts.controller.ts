@@ -19,10 +19,10 @@ export class AccountsController {
 
   @Patch()
   @ApiOkResponse({ standardSchema: userSchema })
-  updateUser(
+  async updateUser(
     @CurrentUser() user: UserRow,
     @Body({ schema: updateUserSchema }) changes: UpdateUser,
   ): Promise<User> {
-    return this.accounts.updateUser(user.id, changes);
+    return toUser(await this.accounts.updateUser(user.id, changes));
   }
 }

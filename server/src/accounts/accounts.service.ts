@@ -1,6 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
-import { IMPORT_ACCOUNT_ID, type Language, type UpdateUser, type User } from '@gingham/contract';
+import { IMPORT_ACCOUNT_ID, type Language, type UpdateUser } from '@gingham/contract';
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 
@@ -9,7 +9,6 @@ import { requireFirstRow } from '../database/rows.ts';
 import { type UserRow, users } from '../database/schema/users.ts';
 import { ApiError } from '../http/api-error.ts';
 import type { Address } from '../messaging/messages.service.ts';
-import { toUser } from './user-projection.ts';
 
 /** Display names are public, so the initial one reveals nothing about the address. */
 function generateDisplayName(): string {
@@ -47,14 +46,14 @@ export class AccountsService {
     return { user, isNew: user.id === newId };
   }
 
-  async updateUser(userId: string, changes: UpdateUser | { language: Language }): Promise<User> {
+  async updateUser(userId: string, changes: UpdateUser | { language: Language }): Promise<UserRow> {
     const [user] = await this.database
       .update(users)
       .set(changes)
       .where(eq(users.id, userId))
       .returning();
     if (!user) throw new ApiError('unauthenticated');
-    return toUser(user);
+    return user;
   }
 
   /** Throws unless `actorId` may block or suspend the account `targetId`. */

@@ -49,7 +49,6 @@ export class CodesService {
     await this.rateLimits.consumePoints(...addressCounters);
 
     const code = generateCode();
-    await this.storeCode(address, purpose, code);
     try {
       await this.messages.sendCode({ address, purpose, code, language });
     } catch (cause) {
@@ -57,6 +56,8 @@ export class CodesService {
       await this.rateLimits.refundPoints(...addressCounters);
       throw new ApiError('delivery_failed', { cause });
     }
+    // Stored last: a refunded request must neither void the previous code nor grant new attempts.
+    await this.storeCode(address, purpose, code);
   }
 
   /** Uses up the code, or throws `invalid_code`. */

@@ -1,7 +1,6 @@
 import type { SetPassword } from '@gingham/contract';
 import { Injectable } from '@nestjs/common';
 import { hash, verify } from '@node-rs/argon2';
-import { dictionary } from '@zxcvbn-ts/language-common';
 import { and, eq, ne } from 'drizzle-orm';
 
 import { Database } from '../database/database.ts';
@@ -11,12 +10,9 @@ import type { Authentication } from '../http/access.decorators.ts';
 import { ApiError } from '../http/api-error.ts';
 import type { RequestOrigin } from '../http/request-origin.decorator.ts';
 import { type RateLimitCounter, RateLimitsService } from '../rate-limits/rate-limits.service.ts';
+import { isCommonPassword } from './common-passwords.ts';
 
 const RECENT_SIGN_IN_MS = 15 * 60 * 1000;
-const COMMON_PASSWORDS = new Set(dictionary['passwords-common']);
-
-/** A unit of up to eight characters, repeated: "aaaaaaaaaaaa" or "passwordpassword". */
-const REPETITION_PATTERN = /^(.{1,8})\1+$/su;
 
 interface PasswordAttempt {
   email: string;
@@ -24,11 +20,6 @@ interface PasswordAttempt {
   /** Null when the account does not exist or has no password. */
   passwordHash: string | null;
   network: string;
-}
-
-function isCommonPassword(password: string): boolean {
-  const lowerCasePassword = password.toLowerCase();
-  return COMMON_PASSWORDS.has(lowerCasePassword) || REPETITION_PATTERN.test(lowerCasePassword);
 }
 
 function isRecentCodeSession({ method, createdAt }: SessionRow): boolean {

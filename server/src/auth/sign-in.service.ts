@@ -44,10 +44,11 @@ export class SignInService {
     const attempt = { email, password, passwordHash: user?.passwordHash ?? null, network };
     const isCorrect = await this.passwords.verifyPassword(attempt);
     if (!user || !isCorrect) throw new ApiError('invalid_credentials');
-    return {
-      token: await this.sessions.createSession(user.id, 'password'),
-      user: await this.accounts.updateUser(user.id, { language }),
-      isNew: false,
-    };
+
+    const token = await this.sessions.createSession(user.id, 'password');
+    const updatedUser = await this.accounts.updateUser(user.id, { language });
+    // A password change during the verification could not end this session, so withhold its token.
+    if (updatedUser.passwordHash !== user.passwordHash) throw new ApiError('invalid_credentials');
+    return { token, user: toUser(updatedUser), isNew: false };
   }
 }

@@ -1,6 +1,8 @@
 import { Command } from 'commander';
 
+import { importCommand } from './cli/import.command.ts';
 import { migrateCommand } from './cli/migrate.command.ts';
+import { moderationLogCommand } from './cli/moderation-log.command.ts';
 import { setRoleCommand } from './cli/set-role.command.ts';
 import { isDatabaseUnavailable, unwrapQueryError } from './database/database-errors.ts';
 
@@ -13,7 +15,9 @@ function describeFailure(error: unknown): string {
 const program = new Command('gingham')
   .description('Administers the Gingham database named by DATABASE_URL.')
   .addCommand(migrateCommand)
-  .addCommand(setRoleCommand);
+  .addCommand(setRoleCommand)
+  .addCommand(importCommand)
+  .addCommand(moderationLogCommand);
 
 try {
   await program.parseAsync();

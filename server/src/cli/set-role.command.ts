@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 
 import { createDatabase } from '../database/database.ts';
 import { users } from '../database/schema/users.ts';
-import { runWithPool } from './run-with-pool.ts';
+import { runWithMigratedPool } from './run-with-pool.ts';
 
 function parseEmail(value: string): string {
   const result = emailSchema.safeParse(value);
@@ -17,7 +17,7 @@ export const setRoleCommand = new Command('set-role')
   .argument('<email>', 'the email address of the account', parseEmail)
   .addArgument(new Argument('<role>').choices(USER_ROLES))
   .action((email: string, role: UserRole) =>
-    runWithPool(async (pool) => {
+    runWithMigratedPool(async (pool) => {
       const { rowCount } = await createDatabase(pool)
         .update(users)
         .set({ role })

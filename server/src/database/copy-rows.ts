@@ -3,7 +3,7 @@ import { pipeline } from 'node:stream/promises';
 import type { ClientBase } from 'pg';
 import { from as copyFrom } from 'pg-copy-streams';
 
-export type CopyRow = (string | number | boolean | null)[];
+export type CopyRow = (string | number | boolean | null | undefined)[];
 
 const CHUNK_LENGTH = 64 * 1024;
 

@@ -1,0 +1,103 @@
+import { type SQL, sql } from 'drizzle-orm';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import type { Pool, PoolClient } from 'pg';
+
+import { ADVISORY_LOCKS } from '../database/advisory-locks.ts';
+import { type Phase, PhaseTimer } from './phase-timer.ts';
+import {
+  BATCH_SIZE,
+  type Change,
+  CHANGES,
+  type OutcomeCounts,
+  planParks,
+  planSpots,
+} from './plan.ts';
+import type { Progress } from './progress.ts';
+import { inspectSourceFile } from './source-file.ts';
+import { stageFile } from './stage-file.ts';
+import { writeParkBatch } from './write-parks.ts';
+import { writeSpotBatch } from './write-spots.ts';
+
+interface ImportOptions {
+  path: string;
+  isDryRun: boolean;
+  progress: Progress;
+}
+
+interface ImportCounts {
+  spots: OutcomeCounts;
+  parks: OutcomeCounts;
+}
+
+export interface ImportResult extends ImportCounts {
+  durationsMs: Record<Phase, number>;
+}
+
+interface Batch {
+  change: Change;
+  isInBatch: SQL;
+}
+
+function listBatches(counts: OutcomeCounts): Batch[] {
+  return CHANGES.flatMap((change) =>
+    Array.from({ length: Math.ceil((counts[change] ?? 0) / BATCH_SIZE) }, (_, batchIndex) => ({
+      change,
+      isInBatch: sql`outcome = ${change} AND batch_index = ${batchIndex}`,
+    })),
+  );
+}
+
+async function applyPlans(
+  client: PoolClient,
+  counts: ImportCounts,
+  progress: Progress,
+  timer: PhaseTimer,
+): Promise<void> {
+  const database = drizzle(client, { casing: 'snake_case' });
+  const spotBatches = listBatches(counts.spots);
+  const parkBatches = listBatches(counts.parks);
+  const batchCount = spotBatches.length + parkBatches.length;
+  if (batchCount === 0) return;
+
+  progress.startStep('Writing', batchCount);
+  for (const { change, isInBatch } of spotBatches) {
+    await writeSpotBatch(database, change, isInBatch, timer);
+    progress.advanceStep(1);
+  }
+  for (const { change, isInBatch } of parkBatches) {
+    await writeParkBatch(database, change, isInBatch);
+    progress.advanceStep(1);
+  }
+  // The map and the place search use index-only scans, which need a current visibility map.
+  await client.query('VACUUM ANALYZE spots, place_keys');
+}
+
+/**
+ * Imports the spots and parks of a PBF or GeoJSON file. Nothing is written until the whole file
+ * has been read, and the database is consistent after every batch, so an import can stop anywhere.
+ */
+export async function importFile(
+  pool: Pool,
+  { path, isDryRun, progress }: ImportOptions,
+): Promise<ImportResult> {
+  const file = await inspectSourceFile(path);
+  const timer = new PhaseTimer();
+  const client = await pool.connect();
+  try {
+    progress.startStep('Waiting for other imports', 1);
+    await client.query('SELECT pg_advisory_lock($1)', [ADVISORY_LOCKS.import]);
+    await timer.measurePhase('reading', () => stageFile(client, file, progress));
+
+    progress.startStep('Comparing', 1);
+    const counts = await timer.measurePhase('loading', async () => ({
+      spots: await planSpots(client),
+      parks: await planParks(client),
+    }));
+    if (!isDryRun)
+      await timer.measurePhase('loading', () => applyPlans(client, counts, progress, timer));
+    return { ...counts, durationsMs: timer.durationsMs };
+  } finally {
+    // Destroying the connection releases its lock and drops its temporary tables.
+    client.release(true);
+  }
+}

@@ -51,3 +51,23 @@ export async function findQueueItem(
   const items = await listItems(backend, moderator, `/moderation/queue?view=${view}`);
   return items.find((item) => item.spot.id === spot.id);
 }
+
+export async function reviewSpot(
+  backend: Backend,
+  moderator: TestUser,
+  spot: { id: string },
+  action: 'hide' | 'restore' | 'dismiss',
+): Promise<Spot> {
+  const response = await backend.request(moderator).post(`/spots/${spot.id}/${action}`).expect(200);
+  return response.body;
+}
+
+export async function deleteSpot(backend: Backend, owner: TestUser, spot: { id: string }) {
+  await backend.request(owner).delete(`/spots/${spot.id}`).expect(204);
+}
+
+export async function isOnMap(backend: Backend, { id, lat, lng }: Spot, viewer?: TestUser) {
+  const bbox = [lng - 0.001, lat - 0.001, lng + 0.001, lat + 0.001].join(',');
+  const response = await backend.request(viewer).get('/spots').query({ bbox }).expect(200);
+  return response.body.items.some((item) => item.id === id);
+}

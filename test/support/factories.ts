@@ -102,3 +102,9 @@ export async function createReports(
   }
   return reporters;
 }
+
+/** Creates a spot that belongs to a new user. */
+export async function createOwnedSpot(backend: Backend, fields: Partial<CreateSpot> = {}) {
+  const owner = await createUser(backend);
+  return { owner, spot: await createSpot(backend, owner, fields) };
+}

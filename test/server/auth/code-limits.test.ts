@@ -1,4 +1,4 @@
-import { afterAll, describe, expect, test } from 'vitest';
+import { afterAll, describe, test } from 'vitest';
 
 import { SECONDS_PER_DAY, SECONDS_PER_HOUR } from '../../../server/src/database/time.ts';
 import { expectApiError, expectRetryAfter } from '../../support/api-calls.ts';

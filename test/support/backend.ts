@@ -7,7 +7,7 @@ import supertest from 'supertest';
 
 import { createMigratedDatabase } from './database.ts';
 import { startMailbox } from './mailbox.ts';
-import { type Environment, startServerProcess } from './server-process.ts';
+import { type Environment, type ServerProcess, startServerProcess } from './server-process.ts';
 
 export type Backend = Awaited<ReturnType<typeof startBackend>>;
 
@@ -16,12 +16,12 @@ export function createApiClient(serverUrl: string, user?: { token: string }) {
   return user ? client.auth(user.token, { type: 'bearer' }) : client;
 }
 
-/** Starts the server with a throwaway database, mailbox and media directory. */
-export async function startBackend(overrides: Environment = {}, nodeArguments?: string[]) {
-  const database = await createMigratedDatabase();
+/** Creates a throwaway database, mailbox and media directory, but starts no server. */
+export async function prepareBackend(createDatabase = createMigratedDatabase) {
+  const database = await createDatabase();
   const mailbox = await startMailbox();
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'gingham-media-'));
-  const environment = {
+  const environment: Environment = {
     DATABASE_URL: database.url,
     SMTP_URL: mailbox.url,
     MAIL_FROM: 'Gingham <no-reply@gingham.example>',
@@ -30,23 +30,43 @@ export async function startBackend(overrides: Environment = {}, nodeArguments?: 
     AUTH_SECRET: randomBytes(32).toString('hex'),
     CONTACT_EMAIL: 'contact@gingham.example',
     PORT: '0',
-    ...overrides,
   };
-  const server = await startServerProcess(environment, nodeArguments);
+  const servers: ServerProcess[] = [];
 
-  return {
+  const backend = {
     database,
     mailbox,
     mediaDirectory,
     environment,
-    server,
-    /** An HTTP client, signed in as `user` if one is given. */
-    request: (user?: { token: string }) => createApiClient(server.url, user),
+    /** The server that was started last. */
+    server: undefined as ServerProcess,
+    /** An HTTP client for `server`, signed in as `user` if one is given. */
+    request: (user?: { token: string }) => createApiClient(backend.server.url, user),
+    async startServer(overrides: Environment = {}, nodeArguments?: string[]) {
+      const server = await startServerProcess({ ...environment, ...overrides }, nodeArguments);
+      servers.push(server);
+      backend.server = server;
+      return server;
+    },
     async stop() {
-      await server.stop();
+      await Promise.all(servers.map((server) => server.stop()));
       await mailbox.stop();
       await database.drop();
       await rm(mediaDirectory, { recursive: true, force: true });
     },
   };
+  return backend;
+}
+
+/** Starts the server with a throwaway database, mailbox and media directory. */
+export async function startBackend(overrides: Environment = {}, nodeArguments?: string[]) {
+  const backend = await prepareBackend();
+  Object.assign(backend.environment, overrides);
+  try {
+    await backend.startServer({}, nodeArguments);
+  } catch (error) {
+    await backend.stop();
+    throw error;
+  }
+  return backend;
 }

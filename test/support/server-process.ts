@@ -39,6 +39,8 @@ export async function startServerProcess(
     url: JSON.parse(listeningLine).url as string,
     pid: child.pid,
     logLines: outputLines,
+    waitForLogLine: (text: string) =>
+      waitUntil(`the server logs ${text}`, () => outputLines.find((line) => line.includes(text))),
     stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);
       return exit;

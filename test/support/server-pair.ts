@@ -1,0 +1,29 @@
+import { createApiClient, prepareBackend } from './backend.ts';
+
+/** Two server processes on one database and media directory, as behind a load balancer. */
+export async function startServerPair() {
+  const backend = await prepareBackend();
+  const servers = await Promise.all([
+    backend.startServer({ TRUST_PROXY: '1' }),
+    backend.startServer({ TRUST_PROXY: '1' }),
+  ]);
+  let clientCount = 0;
+  backend.request = (user) => {
+    clientCount += 1;
+    return createApiClient(servers[clientCount % servers.length].url, user);
+  };
+  return backend;
+}
+
+/** Sends `requestCount` requests concurrently, and returns the number of responses by status. */
+export async function countConcurrentStatuses(
+  requestCount: number,
+  sendRequest: (index: number) => PromiseLike<{ status: number }>,
+) {
+  const responses = await Promise.all(
+    Array.from({ length: requestCount }, (_, index) => sendRequest(index)),
+  );
+  const countByStatus: Record<number, number> = {};
+  for (const { status } of responses) countByStatus[status] = (countByStatus[status] ?? 0) + 1;
+  return countByStatus;
+}

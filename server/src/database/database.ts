@@ -12,7 +12,7 @@ export type Transaction = Parameters<Parameters<NodePgDatabase['transaction']>[0
 export type Executor = PgDatabase<NodePgQueryResultHKT>;
 
 const CONNECTION_TIMEOUT_MS = 5000;
-const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
+export const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
 
 // JIT compilation costs several times the map query's run time. UTC fixes the offset in JSON.
 const SESSION_OPTIONS = '-c jit=off -c timezone=UTC';

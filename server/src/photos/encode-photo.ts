@@ -8,8 +8,11 @@ const MAX_INPUT_PIXELS = 50_000_000;
 const THUMBNAIL_LONG_EDGE_PX = 400;
 const JPEG_OPTIONS = { quality: LIMITS.photoJpegQuality * 100 };
 
-/** Decoding a large photo takes over 100 MB, so this bounds the process's memory. */
-const limitConcurrentDecodes = pLimit(2);
+// A progressive image is decoded whole, in up to 400 MB, so large images are decoded one at a time.
+// The app resizes its photos first, and their own queue keeps them from waiting behind large ones.
+const MAX_SMALL_IMAGE_PIXELS = LIMITS.photoLongEdgePx ** 2;
+const limitSmallDecodes = pLimit(2);
+const limitLargeDecodes = pLimit(1);
 
 // Every other decoder, SVG included, stays out of an upload's reach.
 sharp.block({ operation: ['VipsForeignLoad'] });
@@ -44,7 +47,10 @@ async function transcodeImage(filePath: string): Promise<EncodedPhoto> {
 /** Re-encodes an untrusted upload as an upright JPEG and a thumbnail, without metadata. */
 export async function encodePhoto(filePath: string): Promise<EncodedPhoto> {
   try {
-    return await limitConcurrentDecodes(transcodeImage, filePath);
+    const { width, height } = await sharp(filePath).metadata();
+    const isSmall = width * height <= MAX_SMALL_IMAGE_PIXELS;
+    const limitDecodes = isSmall ? limitSmallDecodes : limitLargeDecodes;
+    return await limitDecodes(transcodeImage, filePath);
   } catch (cause) {
     throw new ApiError('unsupported_image', { cause });
   }

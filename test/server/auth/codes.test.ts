@@ -1,3 +1,4 @@
+import { signInResultSchema } from '@gingham/contract';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 
 import { expectApiError } from '../../support/api-calls.ts';
@@ -41,6 +42,12 @@ describe('signing in', () => {
       user: { email, role: 'user', hasPassword: false },
     });
     await backend.request(result).get('/me').expect(200, result.user);
+  });
+
+  test('the result has exactly the fields of the contract', async () => {
+    const result = await client.signInWithCode(generateEmail());
+
+    expect(signInResultSchema.parse(result)).toEqual(result);
   });
 
   test('the initial display name is not derived from the address', async () => {

@@ -1,3 +1,4 @@
+import { signInResultSchema } from '@gingham/contract';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 
 import { expectApiError, expectRetryAfter } from '../../support/api-calls.ts';
@@ -59,6 +60,14 @@ describe('signing in', () => {
     const { email } = await createAccount();
 
     expectApiError(await client.submitPassword(email, PASSWORD), 401, 'invalid_credentials');
+  });
+
+  test('the result has exactly the fields of the contract', async () => {
+    const { email } = await createUserWithPassword();
+
+    const { body } = await client.submitPassword(email, PASSWORD).expect(200);
+
+    expect(signInResultSchema.parse(body)).toEqual(body);
   });
 
   test('accents match however the keyboard encodes them', async () => {

@@ -5,7 +5,7 @@ export type SignInClient = ReturnType<typeof createSignInClient>;
 let networkCount = 0;
 
 /** An address in a new /64 of the documentation range. It only ever appears in a header. */
-function generateClientIp() {
+export function generateClientIp() {
   networkCount += 1;
   return `2001:db8:${networkCount}::1`;
 }

@@ -75,9 +75,10 @@ export type SpotFields = z.output<typeof spotFieldsSchema>;
 export const updateSpotSchema = spotFieldsSchema.partial();
 export type UpdateSpot = z.output<typeof updateSpotSchema>;
 
-export const createSpotSchema = updateSpotSchema
-  .required({ type: true, lat: true, lng: true })
-  .extend({ id: idSchema.optional() });
+export const createSpotSchema = updateSpotSchema.extend({
+  ...spotFieldsSchema.pick({ type: true, lat: true, lng: true }).shape,
+  id: idSchema.optional(),
+});
 export type CreateSpot = z.output<typeof createSpotSchema>;
 
 export const spotSchema = z.object({

@@ -99,7 +99,6 @@ describe('a new spot', () => {
   });
 
   test.each([
-    ['type', undefined],
     ['type', 'hammock'],
     ['lat', undefined],
     ['lat', 90.1],
@@ -114,6 +113,12 @@ describe('a new spot', () => {
 
     expectApiError(response, 400, 'invalid_input');
     expect(Object.keys(response.body.fields)).toEqual([field]);
+  });
+
+  test('without a type is refused with the list of types', async () => {
+    const response = await postSpot({ type: undefined }).expect(400);
+
+    expect(response.body.fields.type).toContain('viewpoint');
   });
 
   test('cannot name another owner', async () => {

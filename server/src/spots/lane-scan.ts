@@ -7,7 +7,7 @@ import { TIER_THRESHOLDS } from '../database/schema/spot-index-keys.ts';
 const TIER_OFFSET = sql.raw('512');
 export const LANE_OFFSET = sql.raw('256');
 const LANE_INDEXES = {
-  type: { key: sql`type_key`, predicate: sql`status = 'active'` },
+  type: { key: sql`type_key`, predicate: sql`status = 'active' AND type_key >= 0` },
   attribute: { key: sql`attribute_key`, predicate: sql`status = 'active' AND attribute_key > 0` },
   near: {
     key: sql`(8 * near_bits + type_key)`,
@@ -35,7 +35,8 @@ interface LaneScan {
 export function buildLaneScan({ laneIndex, lanes, boxes, condition }: LaneScan): SQL {
   const { key, predicate } = LANE_INDEXES[laneIndex];
   // WITH ORDINALITY tells the planner that tiers arrive sorted, so a LIMIT stops the scan early.
-  // OFFSET 0 keeps it from reordering the loops.
+  // OFFSET 0 keeps it from reordering the loops. Adding the offsets rounds the coordinates, so the
+  // box is tested again without them.
   return sql`
     SELECT candidate.*, tiers.tier
     FROM generate_series(1, ${sql.raw(String(TIER_THRESHOLDS.length))})
@@ -47,10 +48,10 @@ export function buildLaneScan({ laneIndex, lanes, boxes, condition }: LaneScan):
         WHERE ${predicate}
           AND point(lng + ${TIER_OFFSET} * spots.tier, lat + ${LANE_OFFSET} * ${key})
             <@ (area + point(${TIER_OFFSET} * tiers.tier, ${LANE_OFFSET} * lane))
-          AND point(lng, lat) <@ area
           AND ${condition}
         OFFSET 0
       ) entry
+      WHERE point(lng, lat) <@ area
       OFFSET 0
     ) candidate`;
 }

@@ -35,7 +35,8 @@ export class MapService {
     const rows = await this.getStatement(getQueryKind(query), laneIndex).execute({
       ...filterKeys,
       ...toViewerParameters(viewer),
-      ...query.circle?.center,
+      lat: query.circle?.center.lat,
+      lng: query.circle?.center.lng,
       radiusM: query.circle?.radiusM,
       boxes: query.bounds && splitAtAntimeridian(query.bounds).map(formatBox),
       limit: query.limit,

@@ -9,8 +9,8 @@ import type { SpotTransaction } from './spot-write-lock.ts';
 
 export type SpotPosition = Pick<SpotRow, 'id' | 'type' | 'lat' | 'lng'>;
 
-/** The near bits of the row aliased `origin`. */
-const NEAR_BITS = sql.join(
+/** The near bits of the row aliased `origin`, of which it reads id, lat and lng. */
+export const NEAR_BITS = sql.join(
   AMENITY_TYPES.map(
     (type) =>
       sql`${toBitMask(AMENITY_TYPES, [type])}::int * EXISTS (${buildAmenityScan(type, LIMITS.nearRadiusM)})::int`,
@@ -32,24 +32,33 @@ export async function recomputeNearBits(
     WHERE spots.id = computed.id AND spots.near_bits <> computed.near_bits`);
 }
 
-async function findNeighbourIds(
+/** An amenity that is now in place cannot affect a neighbour that already has its bit. */
+async function findAffectedNeighbourIds(
   transaction: SpotTransaction,
-  centers: SpotPosition[],
+  amenities: SpotPosition[],
 ): Promise<string[]> {
-  if (centers.length === 0) return [];
+  if (amenities.length === 0) return [];
   const neighbourScan = buildLaneScan({
     laneIndex: 'type',
     lanes: sql.param([...SPOT_TYPES.keys()]),
     boxes: sql`circle_boxes(center_lat, center_lng, ${LIMITS.nearRadiusM})`,
-    condition: sql`distance_m(center_lat, center_lng, lat, lng) <= ${LIMITS.nearRadiusM}`,
+    condition: sql`distance_m(center_lat, center_lng, lat, lng) <= ${LIMITS.nearRadiusM}
+      AND NOT (is_in_place AND near_bits & amenity_bit > 0)`,
+  });
+  const records = amenities.map(({ id, type, lat, lng }) => {
+    return { id, type, lat, lng, bit: toBitMask<string>(AMENITY_TYPES, [type]) };
   });
   const { rows } = await transaction.execute<{ id: string }>(sql`
-    SELECT DISTINCT neighbour.id
-    FROM unnest(
-      ${sql.param(centers.map(({ lat }) => lat))}::float8[],
-      ${sql.param(centers.map(({ lng }) => lng))}::float8[]
-    ) AS center(center_lat, center_lng),
-    LATERAL (${neighbourScan}) neighbour`);
+    WITH centers AS MATERIALIZED (
+      SELECT lat AS center_lat, lng AS center_lng, amenity.bit AS amenity_bit,
+        (
+          SELECT (status, type, lat, lng) = ('active', amenity.type, amenity.lat, amenity.lng)
+          FROM spots WHERE id = amenity.id
+        ) IS TRUE AS is_in_place
+      FROM json_to_recordset(${JSON.stringify(records)})
+        AS amenity(id uuid, type spot_type, lat float8, lng float8, bit int)
+    )
+    SELECT DISTINCT neighbour.id FROM centers, LATERAL (${neighbourScan}) neighbour`);
   return rows.map(({ id }) => id);
 }
 
@@ -63,6 +72,6 @@ export async function refreshNearBits(
 ): Promise<void> {
   if (changedSpots.length === 0) return;
   const amenities = changedSpots.filter(({ type }) => isAmenityType(type));
-  const neighbourIds = await findNeighbourIds(transaction, amenities);
+  const neighbourIds = await findAffectedNeighbourIds(transaction, amenities);
   await recomputeNearBits(transaction, changedSpots.map(({ id }) => id).concat(neighbourIds));
 }

@@ -1,5 +1,5 @@
 import { AMENITY_TYPES, type Spot } from '@gingham/contract';
-import { eq, type Placeholder, type SQL, sql } from 'drizzle-orm';
+import { eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Executor } from '../database/database.ts';
 import { requireFirstRow } from '../database/rows.ts';
@@ -9,8 +9,8 @@ import { toBitMask } from './bit-mask.ts';
 
 /** Values, or placeholders for them in a prepared statement. */
 export interface ViewerParameters {
-  viewerId: string | null | Placeholder;
-  isModerator: boolean | Placeholder;
+  viewerId: string | null | SQL;
+  isModerator: boolean | SQL;
 }
 
 export function toViewerParameters(viewer: Viewer): ViewerParameters {

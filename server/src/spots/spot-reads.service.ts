@@ -61,7 +61,8 @@ export class SpotReadsService {
       SELECT ${buildSpotJson(toViewerParameters(viewer))} AS spot, round(distance) AS "distanceM"
       FROM spots origin, LATERAL (${NEAREST_AMENITIES}) nearest
       JOIN spots ON spots.id = nearest.id
-      WHERE origin.id = ${spotId}`);
+      WHERE origin.id = ${spotId}
+      ORDER BY distance, spots.id`);
     return { items: rows };
   }
 }

@@ -40,6 +40,15 @@ export async function hideSpots(
   await refreshNearBits(transaction, hiddenSpots);
 }
 
+async function activateSpots(transaction: SpotTransaction, where: SQL | undefined): Promise<void> {
+  const activatedSpots = await transaction
+    .update(spots)
+    .set({ status: 'active', hiddenReason: null })
+    .where(where)
+    .returning(POSITION_COLUMNS);
+  await refreshNearBits(transaction, activatedSpots);
+}
+
 /** Activates the matching hidden spots. A suspended owner's stay hidden until that is lifted. */
 export async function unhideSpots(transaction: SpotTransaction, conditions: SQL[]): Promise<void> {
   const isMatch = and(...conditions, eq(spots.status, 'hidden'));
@@ -47,12 +56,12 @@ export async function unhideSpots(transaction: SpotTransaction, conditions: SQL[
     .update(spots)
     .set({ hiddenReason: 'suspension' })
     .where(and(isMatch, HAS_SUSPENDED_OWNER));
-  const activatedSpots = await transaction
-    .update(spots)
-    .set({ status: 'active', hiddenReason: null })
-    .where(and(isMatch, sql`NOT ${HAS_SUSPENDED_OWNER}`))
-    .returning(POSITION_COLUMNS);
-  await refreshNearBits(transaction, activatedSpots);
+  await activateSpots(transaction, and(isMatch, sql`NOT ${HAS_SUSPENDED_OWNER}`));
+}
+
+/** Activates the matching tombstones. The caller must have written their positions back. */
+export async function reviveSpots(transaction: SpotTransaction, conditions: SQL[]): Promise<void> {
+  await activateSpots(transaction, and(...conditions, eq(spots.status, 'deleted')));
 }
 
 /** Turns the matching spots into tombstones. Returns the storage keys to remove after commit. */

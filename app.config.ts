@@ -4,6 +4,9 @@ import { z } from 'zod';
 import englishLocale from './assets/locales/en.json';
 import packageJson from './package.json';
 
+// This file shares a TypeScript project with the app, which has no Node types.
+declare const process: { env: Record<string, string | undefined> };
+
 // Expo compiles this file alone, so it cannot import these from the contract. A test compares them.
 const APP_SCHEME = 'gingham';
 const SPOT_LINK_SEGMENT = 's';
@@ -81,7 +84,9 @@ function listPlugins(settings: BuildSettings): ExpoConfig['plugins'] {
         locationWhenInUsePermission: PERMISSION_TEXTS.NSLocationWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // Never requested. expo-location links CoreMotion, and App Store Connect rejects such a
+        // binary without this text (ITMS-90683): https://github.com/expo/expo/issues/49319
+        motionUsagePermission: PERMISSION_TEXTS.NSMotionUsageDescription,
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
@@ -136,6 +141,12 @@ export default function createConfig(): ExpoConfig {
       bundleIdentifier: settings.IOS_BUNDLE_ID + idSuffix,
       buildNumber: String(settings.BUILD_NUMBER),
       associatedDomains: isRelease ? [`applinks:${hostname}`] : undefined,
+      infoPlist: {
+        NSAppTransportSecurity: {
+          NSAllowsArbitraryLoads: false,
+          NSAllowsLocalNetworking: !isRelease,
+        },
+      },
       config: { usesNonExemptEncryption: false },
     },
     android: {

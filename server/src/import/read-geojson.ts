@@ -13,7 +13,12 @@ import { readChunks, type SourceFile } from './source-file.ts';
 
 const ELEMENT_ID = /^(node|way|relation)\/(\d{1,15})$/;
 
-const positionSchema = z.tuple([longitudeSchema, latitudeSchema], z.unknown());
+// Files that passed through a spreadsheet hold coordinates as strings.
+const numberSchema = z.union([z.number(), z.string().regex(z.regexes.number).transform(Number)]);
+const positionSchema = z.tuple(
+  [numberSchema.pipe(longitudeSchema), numberSchema.pipe(latitudeSchema)],
+  z.unknown(),
+);
 
 const featureSchema = z.object({
   id: z.unknown().optional(),

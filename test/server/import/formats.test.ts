@@ -95,6 +95,7 @@ describe('a GeoJSON file', () => {
     ['as exported', BENCH_GEOJSON, 'export.geojson'],
     ['with a byte-order mark', `\uFEFF${BENCH_GEOJSON}`, 'export.geojson'],
     ['with CRLF line endings', BENCH_GEOJSON.replaceAll('\n', '\r\n'), 'export.geojson'],
+    ['with quoted coordinates', BENCH_GEOJSON.replace(/-\d+\.\d+/g, '"$&"'), 'export.geojson'],
     ['with an upper-case extension', BENCH_GEOJSON, 'EXPORT.GEOJSON'],
   ])('imports %s', async (_variant, content, fileName) => {
     await importContent(content, { fileName });

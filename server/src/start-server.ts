@@ -2,13 +2,13 @@ import 'reflect-metadata';
 
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
-import compression from 'compression';
 import type { RequestHandler } from 'express';
 import helmet from 'helmet';
 import { pino } from 'pino';
 
 import { AppModule } from './app.module.ts';
 import { ApiErrorFilter } from './http/api-error.filter.ts';
+import { compressResponses } from './http/compression.ts';
 import { serveOpenApi } from './http/openapi.ts';
 import { rejectOversizedBody, TEXT_BODY_OPTIONS } from './http/request-body.ts';
 import { createValidationPipe } from './http/validation.pipe.ts';
@@ -59,7 +59,7 @@ export async function startServer(
   // Link previews on other sites embed photos.
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
   if (corsOrigins) app.enableCors({ origin: corsOrigins, exposedHeaders: ['Retry-After'] });
-  app.use(compression(), preventCaching, rejectOversizedBody);
+  app.use(compressResponses, preventCaching, rejectOversizedBody);
   app.useBodyParser('json', TEXT_BODY_OPTIONS);
   app.useGlobalPipes(createValidationPipe());
   app.useGlobalFilters(new ApiErrorFilter());

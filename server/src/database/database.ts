@@ -15,7 +15,8 @@ const CONNECTION_TIMEOUT_MS = 5000;
 export const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
 
 // JIT compilation costs several times the map query's run time. UTC fixes the offset in JSON.
-const SESSION_OPTIONS = '-c jit=off -c timezone=UTC';
+// The default random_page_cost models a spinning disk, and picks slower bitmap scans for photos.
+const SESSION_OPTIONS = '-c jit=off -c timezone=UTC -c random_page_cost=1.1';
 
 export function createPool(databaseUrl: string, config: PoolConfig = {}): Pool {
   const pool = new Pool({

@@ -1,14 +1,16 @@
 import { LIMITS, type PhotoSize } from '@gingham/contract';
 import pLimit from 'p-limit';
-import sharp, { type ResizeOptions } from 'sharp';
+import sharp, { type Metadata, type ResizeOptions } from 'sharp';
 
 import { ApiError } from '../http/api-error.ts';
 
 const MAX_INPUT_PIXELS = 50_000_000;
+const MAX_INPUT_EDGE_PX = 16_384;
+const MAX_PROGRESSIVE_BUFFER_BYTES = 300_000_000;
 const THUMBNAIL_LONG_EDGE_PX = 400;
 const JPEG_OPTIONS = { quality: LIMITS.photoJpegQuality * 100 };
 
-// A progressive image is decoded whole, in up to 400 MB, so large images are decoded one at a time.
+// Decoding a large image takes up to 300 MB, so large images are decoded one at a time.
 // The app resizes its photos first, and their own queue keeps them from waiting behind large ones.
 const MAX_SMALL_IMAGE_PIXELS = LIMITS.photoLongEdgePx ** 2;
 const limitSmallDecodes = pLimit(2);
@@ -29,6 +31,25 @@ function fitLongEdge(edgePx: number): ResizeOptions {
   return { width: edgePx, height: edgePx, fit: 'inside', withoutEnlargement: true };
 }
 
+/** The pixel count alone does not bound memory: a 5,000,000 by 10 px PNG takes over 3 GB. */
+function assertBoundedMemory({
+  width,
+  height,
+  channels,
+  depth,
+  format,
+  isProgressive,
+}: Metadata): void {
+  if (Math.max(width, height) > MAX_INPUT_EDGE_PX) {
+    throw new RangeError(`An edge of the image exceeds ${MAX_INPUT_EDGE_PX} px`);
+  }
+  // A progressive image is buffered whole; a JPEG as 16-bit coefficients.
+  const bytesPerSample = format === 'jpeg' || depth === 'ushort' ? 2 : 1;
+  if (isProgressive && width * height * channels * bytesPerSample > MAX_PROGRESSIVE_BUFFER_BYTES) {
+    throw new RangeError(`Decoding needs more than ${MAX_PROGRESSIVE_BUFFER_BYTES} bytes`);
+  }
+}
+
 async function transcodeImage(filePath: string): Promise<EncodedPhoto> {
   // sharp writes no metadata unless asked to, which drops EXIF and its GPS tags.
   const { data: full, info } = await sharp(filePath, { limitInputPixels: MAX_INPUT_PIXELS })
@@ -47,8 +68,9 @@ async function transcodeImage(filePath: string): Promise<EncodedPhoto> {
 /** Re-encodes an untrusted upload as an upright JPEG and a thumbnail, without metadata. */
 export async function encodePhoto(filePath: string): Promise<EncodedPhoto> {
   try {
-    const { width, height } = await sharp(filePath).metadata();
-    const isSmall = width * height <= MAX_SMALL_IMAGE_PIXELS;
+    const metadata = await sharp(filePath).metadata();
+    assertBoundedMemory(metadata);
+    const isSmall = metadata.width * metadata.height <= MAX_SMALL_IMAGE_PIXELS;
     const limitDecodes = isSmall ? limitSmallDecodes : limitLargeDecodes;
     return await limitDecodes(transcodeImage, filePath);
   } catch (cause) {

@@ -121,6 +121,13 @@ test.each(
     'a truncated JPEG': async () => truncateFile(await createLargeImage().jpeg().toBuffer()),
     'a truncated PNG': async () => truncateFile(await createLargeImage().png().toBuffer()),
     'a truncated WebP': async () => truncateFile(await createLargeImage().webp().toBuffer()),
+    'a PNG wider than 16,384 px': () => createImage({ width: 16_385, height: 1 }).png().toBuffer(),
+    'a progressive JPEG that needs 400 MB to decode': () =>
+      createImage({ width: 10_000, height: 5000 })
+        .pipelineColourspace('cmyk')
+        .toColourspace('cmyk')
+        .jpeg({ progressive: true })
+        .toBuffer(),
     'a JPEG of over 50 megapixels': () =>
       createImage({ width: 10_000, height: 5001 }).jpeg({ optimiseCoding: false }).toBuffer(),
   }),

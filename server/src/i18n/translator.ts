@@ -1,17 +1,19 @@
 import { DEFAULT_LANGUAGE, type Language } from '@gingham/contract';
 import { createInstance, type TFunction } from 'i18next';
 
-import { en } from './locales/en.ts';
+import { de } from './locales/de.ts';
+import { en, type Translation } from './locales/en.ts';
+import { fr } from './locales/fr.ts';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: Translation };
   }
 }
 
 const i18n = createInstance();
 await i18n.init({
-  resources: { en: { translation: en } },
+  resources: { en: { translation: en }, de: { translation: de }, fr: { translation: fr } },
   fallbackLng: DEFAULT_LANGUAGE,
   // Templates escape on output; plain-text mail must not be escaped.
   interpolation: { escapeValue: false },

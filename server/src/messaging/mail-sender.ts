@@ -2,7 +2,9 @@ export interface Mail {
   to: string;
   subject: string;
   text: string;
-  html?: string;
+  html: string;
+  /** Inline images, which `html` refers to by `cid:` URL. */
+  attachments: { cid: string; path: string }[];
 }
 
 export abstract class MailSender {

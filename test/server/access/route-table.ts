@@ -141,4 +141,12 @@ export const ROUTE_TABLE: Record<string, RouteCase> = {
   'POST /spots/{id}/dismiss': { expected: REVIEW_STATUS_CODES, schema: contract.spotSchema },
   'PUT /moderation/suspensions/{userId}': { expected: allowModerators(204) },
   'DELETE /moderation/suspensions/{userId}': { expected: allowModerators(204) },
+
+  'GET /s/{id}': { expected: { ...READ_STATUS_CODES, hidden: [404, 404, 404, 404] } },
+  'GET /terms': { expected: allowEveryone(200) },
+  'GET /privacy': { expected: allowEveryone(200) },
+  'GET /delete-account': { expected: allowEveryone(200) },
+  'POST /delete-account': { expected: allowEveryone(200), form: { email: 'bob@example.com' } },
+  'GET /.well-known/apple-app-site-association': { expected: allowEveryone(200) },
+  'GET /.well-known/assetlinks.json': { expected: allowEveryone(200) },
 };

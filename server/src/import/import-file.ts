@@ -3,6 +3,7 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import type { Pool, PoolClient } from 'pg';
 
 import { ADVISORY_LOCKS } from '../database/advisory-locks.ts';
+import { DRIZZLE_CONFIG } from '../database/database.ts';
 import { type Phase, PhaseTimer } from './phase-timer.ts';
 import {
   BATCH_SIZE,
@@ -38,6 +39,9 @@ interface Batch {
   isInBatch: SQL;
 }
 
+/** A running server keeps the query plans that it made for an empty table until it is analysed. */
+const ANALYZE_AFTER_BATCH_INDEX = 10;
+
 function listBatches(counts: OutcomeCounts): Batch[] {
   return CHANGES.flatMap((change) =>
     Array.from({ length: Math.ceil((counts[change] ?? 0) / BATCH_SIZE) }, (_, batchIndex) => ({
@@ -53,21 +57,26 @@ async function applyPlans(
   progress: Progress,
   timer: PhaseTimer,
 ): Promise<void> {
-  const database = drizzle(client, { casing: 'snake_case' });
+  const database = drizzle(client, DRIZZLE_CONFIG);
   const spotBatches = listBatches(counts.spots);
   const parkBatches = listBatches(counts.parks);
   const batchCount = spotBatches.length + parkBatches.length;
   if (batchCount === 0) return;
 
   progress.startStep('Writing', batchCount);
-  for (const { change, isInBatch } of spotBatches) {
+  // A batch then releases the spot write lock without waiting for the disk. A crash can undo the
+  // latest batches, as an earlier interruption would. The commit of the final ANALYZE flushes them.
+  await client.query('SET synchronous_commit = off');
+  for (const [batchIndex, { change, isInBatch }] of spotBatches.entries()) {
     await writeSpotBatch(database, change, isInBatch, timer);
+    if (batchIndex === ANALYZE_AFTER_BATCH_INDEX) await client.query('ANALYZE spots');
     progress.advanceStep(1);
   }
   for (const { change, isInBatch } of parkBatches) {
     await writeParkBatch(database, change, isInBatch);
     progress.advanceStep(1);
   }
+  await client.query('RESET synchronous_commit');
   // The map and the place search use index-only scans, which need a current visibility map.
   await client.query('VACUUM ANALYZE spots, place_keys');
 }

@@ -1,5 +1,5 @@
 // A plan is a temporary table with one row and one outcome for each element. A dry run stops there.
-import { LIMITS, IMPORT_ACCOUNT_ID } from '@gingham/contract';
+import { AMENITY_TYPES, IMPORT_ACCOUNT_ID, LIMITS } from '@gingham/contract';
 import type { ClientBase } from 'pg';
 
 export const CHANGES = ['retired', 'updated', 'revived', 'added'] as const;
@@ -30,6 +30,8 @@ export function listImportedColumns(tableName?: string): string {
   );
 }
 
+export const IS_AMENITY = `(type = ANY('{${AMENITY_TYPES.join()}}'))`;
+
 // A plain spatial index needs one probe for each element, where the map's index needs one a tier.
 const CREATE_COMMUNITY_SPOTS = `
   CREATE TEMP TABLE community_spots AS
@@ -50,7 +52,7 @@ const IS_NEAR_COMMUNITY_SPOT = `EXISTS (
 // The outcome is null for an element that is no spot and has no spot to retire.
 const SPOT_OUTCOMES = `
   SELECT coalesce(spots.id, gen_random_uuid()) AS id, element.osm_type, element.osm_id,
-    ${listImportedColumns('element')},
+    ${listImportedColumns('element')}, 0 AS near_bits,
     CASE
       WHEN element.type IS NULL THEN
         CASE WHEN spots.status <> 'deleted' AND NOT is_repeated THEN 'retired' ELSE skip_reason END
@@ -109,7 +111,8 @@ const SPATIAL_ORDER = 'floor(lat), floor(lng), floor(lat * 20), floor(lng * 20),
 /** Creates the temporary table `spot_plan` from `located_elements`. */
 export async function planSpots(client: ClientBase): Promise<OutcomeCounts> {
   await client.query(CREATE_COMMUNITY_SPOTS);
-  return createPlan(client, 'spot_plan', SPOT_OUTCOMES, SPATIAL_ORDER);
+  // Amenities go first, so that the other spots' near bits are final when they are inserted.
+  return createPlan(client, 'spot_plan', SPOT_OUTCOMES, `${IS_AMENITY} DESC, ${SPATIAL_ORDER}`);
 }
 
 /** Creates the temporary table `park_plan` from `located_elements`. */

@@ -1,18 +1,21 @@
-// Each function writes one batch of `spot_plan`, and leaves every near bit correct.
 import { IMPORT_ACCOUNT_ID } from '@gingham/contract';
-import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { eq, inArray, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../database/database.ts';
 import { retiredHiddenSpots } from '../database/schema/retired-hidden-spots.ts';
 import { spots } from '../database/schema/spots.ts';
-import { refreshNearBits, type SpotPosition } from '../spots/near-bits.ts';
-import { deleteSpots, hideSpots } from '../spots/spot-status.ts';
+import { NEAR_BITS, refreshNearBits, type SpotPosition } from '../spots/near-bits.ts';
+import { deleteSpots, hideSpots, reviveSpots } from '../spots/spot-status.ts';
 import { runSpotTransaction, type SpotTransaction } from '../spots/spot-write-lock.ts';
 import type { PhaseTimer } from './phase-timer.ts';
-import { type Change, listImportedColumns } from './plan.ts';
+import { type Change, IS_AMENITY, listImportedColumns } from './plan.ts';
 
 /** Returns the positions around which near bits are still to be refreshed. */
-type BatchWriter = (transaction: SpotTransaction, isInBatch: SQL) => Promise<SpotPosition[]>;
+type BatchWriter = (
+  transaction: SpotTransaction,
+  isInBatch: SQL,
+  timer: PhaseTimer,
+) => Promise<SpotPosition[]>;
 
 const COLUMNS = sql.raw(listImportedColumns());
 const PLAN_COLUMNS = sql.raw(listImportedColumns('spot_plan'));
@@ -21,12 +24,22 @@ function selectBatchIds(isInBatch: SQL): SQL {
   return sql`(SELECT id FROM spot_plan WHERE ${isInBatch})`;
 }
 
-const addBatch: BatchWriter = async (transaction, isInBatch) => {
-  const { rows } = await transaction.execute<SpotPosition>(sql`
-    INSERT INTO spots (id, owner_id, osm_type, osm_id, ${COLUMNS})
-    SELECT id, ${IMPORT_ACCOUNT_ID}, osm_type, osm_id, ${COLUMNS} FROM spot_plan WHERE ${isInBatch}
-    RETURNING id, type, lat, lng`);
-  return rows;
+/** A spot that is no amenity affects no neighbour, so it is inserted with its bits and left alone. */
+const addBatch: BatchWriter = async (transaction, isInBatch, timer) => {
+  const isAmenity = sql.raw(IS_AMENITY);
+  await timer.measurePhase('nearBits', () =>
+    transaction.execute(sql`
+      UPDATE spot_plan origin SET near_bits = ${NEAR_BITS} WHERE ${isInBatch} AND NOT ${isAmenity}`),
+  );
+  const { rows: amenities } = await transaction.execute<SpotPosition>(sql`
+    WITH inserted AS (
+      INSERT INTO spots (id, owner_id, osm_type, osm_id, near_bits, ${COLUMNS})
+      SELECT id, ${IMPORT_ACCOUNT_ID}, osm_type, osm_id, near_bits, ${COLUMNS}
+      FROM spot_plan WHERE ${isInBatch}
+      RETURNING id, type, lat, lng
+    )
+    SELECT * FROM inserted WHERE ${isAmenity}`);
+  return amenities;
 };
 
 const updateBatch: BatchWriter = async (transaction, isInBatch) => {
@@ -53,17 +66,8 @@ const retireBatch: BatchWriter = async (transaction, isInBatch) => {
   return [];
 };
 
-async function reviveSpots(transaction: SpotTransaction, conditions: SQL[]): Promise<void> {
-  const revivedSpots = await transaction
-    .update(spots)
-    .set({ status: 'active' })
-    .where(and(...conditions))
-    .returning();
-  await refreshNearBits(transaction, revivedSpots);
-}
-
-const reviveBatch: BatchWriter = async (transaction, isInBatch) => {
-  await updateBatch(transaction, isInBatch);
+const reviveBatch: BatchWriter = async (transaction, isInBatch, timer) => {
+  await updateBatch(transaction, isInBatch, timer);
   await reviveSpots(transaction, [inArray(spots.id, selectBatchIds(isInBatch))]);
   const formerlyHidden = await transaction
     .delete(retiredHiddenSpots)
@@ -82,6 +86,7 @@ const WRITER_BY_CHANGE: Record<Change, BatchWriter> = {
   revived: reviveBatch,
 };
 
+/** Writes one batch of `spot_plan` in one transaction, which leaves every near bit correct. */
 export function writeSpotBatch(
   database: Database,
   change: Change,
@@ -89,7 +94,7 @@ export function writeSpotBatch(
   timer: PhaseTimer,
 ): Promise<void> {
   return runSpotTransaction(database, async (transaction) => {
-    const changedPositions = await WRITER_BY_CHANGE[change](transaction, isInBatch);
+    const changedPositions = await WRITER_BY_CHANGE[change](transaction, isInBatch, timer);
     await timer.measurePhase('nearBits', () => refreshNearBits(transaction, changedPositions));
   });
 }

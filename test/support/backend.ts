@@ -8,6 +8,7 @@ import supertest from 'supertest';
 import { createMigratedDatabase } from './database.ts';
 import { startMailbox } from './mailbox.ts';
 import { type Environment, type ServerProcess, startServerProcess } from './server-process.ts';
+import { waitUntil } from './wait-until.ts';
 
 export type Backend = Awaited<ReturnType<typeof startBackend>>;
 
@@ -48,6 +49,11 @@ export async function prepareBackend(createDatabase = createMigratedDatabase) {
       backend.server = server;
       return server;
     },
+    waitUntilReady: () =>
+      waitUntil(
+        'the server is ready',
+        async () => (await backend.request().get('/health/ready')).ok,
+      ),
     async stop() {
       await Promise.all(servers.map((server) => server.stop()));
       await mailbox.stop();

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { userInfo } from 'node:os';
 
-import { Client } from 'pg';
+import { Client, escapeIdentifier, type Pool } from 'pg';
 
 import { createDatabase, createPool } from '../../server/src/database/database.ts';
 import { migrateSchema } from '../../server/src/database/migrate.ts';
@@ -47,4 +47,17 @@ export async function createMigratedDatabase() {
   const database = await createEmptyDatabase();
   await migrateSchema(database.pool);
   return database;
+}
+
+/** Returns every table's rows, in a deterministic order, by table name. */
+export async function readAllTables(pool: Pool) {
+  const tables = await pool.query("SELECT tablename FROM pg_tables WHERE schemaname = 'public'");
+  const rowsByTable: Record<string, object[]> = {};
+  for (const { tablename } of tables.rows) {
+    const { rows } = await pool.query(
+      `SELECT * FROM ${escapeIdentifier(tablename)} AS whole_row ORDER BY whole_row::text`,
+    );
+    rowsByTable[tablename] = rows;
+  }
+  return rowsByTable;
 }

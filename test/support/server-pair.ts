@@ -1,11 +1,12 @@
 import { createApiClient, prepareBackend } from './backend.ts';
+import type { Environment } from './server-process.ts';
 
-/** Two server processes on one database and media directory, as behind a load balancer. */
-export async function startServerPair() {
+/** Two server processes on one database and media directory. `request` alternates between them. */
+export async function startServerPair(overrides: Environment = {}) {
   const backend = await prepareBackend();
   const servers = await Promise.all([
-    backend.startServer({ TRUST_PROXY: '1' }),
-    backend.startServer({ TRUST_PROXY: '1' }),
+    backend.startServer(overrides),
+    backend.startServer(overrides),
   ]);
   let clientCount = 0;
   backend.request = (user) => {

@@ -28,7 +28,7 @@ export async function listMediaFiles(backend: Backend, subdirectory: 'photos' | 
     .sort();
 }
 
-export function listPhotoPaths(storageKey: string) {
+function listPhotoPaths(storageKey: string) {
   return ['full', 'thumb'].map((size) =>
     path.join('photos', storageKey.slice(0, 2), `${storageKey}.${size}.jpg`),
   );

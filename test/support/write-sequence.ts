@@ -4,8 +4,6 @@ import { type Backend, createApiClient } from './backend.ts';
 import { createUser, type TestUser } from './factories.ts';
 import { listMediaFiles, listReferencedFiles, SMALL_JPEG, uploadPhoto } from './uploads.ts';
 
-const CONNECTION_ERROR_CODES = ['ECONNREFUSED', 'ECONNRESET', 'EPIPE'];
-
 export interface WriteSequence {
   owner: TestUser;
   spotId: string;
@@ -61,8 +59,9 @@ const WRITES = [
   },
 ];
 
+/** supertest reports a failure to connect with the code in the message only. */
 export function isConnectionError(error) {
-  return CONNECTION_ERROR_CODES.includes(error.code);
+  return /^E(CONNREFUSED|CONNRESET|PIPE)/.test(error.code ?? error.message);
 }
 
 /** Sends WRITES as a new user. Stops at a lost connection, and throws at an unexpected status. */

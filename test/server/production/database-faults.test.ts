@@ -6,7 +6,6 @@ import { prepareBackend } from '../../support/backend.ts';
 import { createSpot, createUser } from '../../support/factories.ts';
 import { startDatabaseProxy } from '../../support/tcp-proxy.ts';
 import { uploadPhoto } from '../../support/uploads.ts';
-import { waitUntil } from '../../support/wait-until.ts';
 
 const POOL_SIZE = 10;
 const UNAVAILABLE = { statusCode: 503, code: 'service_unavailable' };
@@ -33,10 +32,7 @@ afterEach(restoreDatabase);
 
 async function restoreDatabase() {
   proxy.restore();
-  await waitUntil('the server is ready', async () => {
-    const { status } = await backend.request().get('/health/ready');
-    return status === 204;
-  });
+  await backend.waitUntilReady();
 }
 
 function sendCreation(id = randomUUID()) {

@@ -1,20 +1,20 @@
-import { once } from 'node:events';
-import { createServer } from 'node:net';
 import { networkInterfaces } from 'node:os';
+
+import getPort from 'get-port';
 
 import { StartupError } from './startup-error.ts';
 
 export const LOOPBACK_ADDRESS = '127.0.0.1';
 export const PORTS = { api: 3000, inbox: 1080, metro: 8081 };
 
-export async function assertPortIsFree(port: number, host: string): Promise<void> {
-  const server = createServer().listen(port, host);
-  try {
-    await once(server, 'listening');
-  } catch {
-    throw new StartupError(`Port ${port} is in use: stop the program that has it, and try again.`);
+export async function assertPortsAreFree(): Promise<void> {
+  for (const port of Object.values(PORTS)) {
+    if ((await getPort({ port })) !== port) {
+      throw new StartupError(
+        `Port ${port} is in use: stop the program that has it, and try again.`,
+      );
+    }
   }
-  await once(server.close(), 'close');
 }
 
 /** The address at which a phone on the same network reaches this computer. */

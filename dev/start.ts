@@ -10,7 +10,7 @@ import { ApiProcess } from './api-process.ts';
 import { createDatabaseIfMissing, getDevDatabaseUrl } from './database.ts';
 import { startMailbox } from './mailbox.ts';
 import { startPhoneMetro, startPreviewMetro } from './metro.ts';
-import { assertPortIsFree, getLanAddress, LOOPBACK_ADDRESS, PORTS } from './network.ts';
+import { assertPortsAreFree, getLanAddress, LOOPBACK_ADDRESS, PORTS } from './network.ts';
 import { resolveProjectPath } from './paths.ts';
 import { ensureSampleData } from './sample-data.ts';
 import { SAMPLE_ACCOUNTS } from './seed/sample-accounts.ts';
@@ -18,8 +18,9 @@ import { startSmsGateway } from './sms-gateway.ts';
 import { StartupError } from './startup-error.ts';
 import { stopProcess } from './stop-process.ts';
 
+const PARENT_POLL_INTERVAL_MS = 500;
+
 const isPhone = parseArgs({ options: { phone: { type: 'boolean' } } }).values.phone === true;
-const listenAddress = isPhone ? '0.0.0.0' : LOOPBACK_ADDRESS;
 
 /** One for each child process. The mailbox and the SMS gateway end with this process. */
 const stopCallbacks: (() => Promise<void>)[] = [];
@@ -50,7 +51,7 @@ async function startBackend(apiUrl: string): Promise<void> {
     MEDIA_DIR: resolveProjectPath('dev/.data/media', databaseUrl.pathname),
     AUTH_SECRET: randomBytes(32).toString('hex'),
     PUBLIC_URL: apiUrl,
-    HOST: listenAddress,
+    HOST: isPhone ? '0.0.0.0' : LOOPBACK_ADDRESS,
     PORT: String(PORTS.api),
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
   };
@@ -79,9 +80,7 @@ Gingham is running. Ctrl-C stops it.
 async function startDevelopment(): Promise<void> {
   const host = isPhone ? getLanAddress() : 'localhost';
   const apiUrl = `http://${host}:${PORTS.api}`;
-  await assertPortIsFree(PORTS.api, listenAddress);
-  await assertPortIsFree(PORTS.metro, listenAddress);
-  await assertPortIsFree(PORTS.inbox, LOOPBACK_ADDRESS);
+  await assertPortsAreFree();
   await startBackend(apiUrl);
 
   const metro = isPhone ? startPhoneMetro(apiUrl) : startPreviewMetro(apiUrl);
@@ -91,6 +90,12 @@ async function startDevelopment(): Promise<void> {
 }
 
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => shutDown(0));
+
+// npm passes SIGTERM to its script shell, which can exit without passing it on.
+const initialParentId = process.ppid;
+setInterval(() => {
+  if (process.ppid !== initialParentId) void shutDown(0);
+}, PARENT_POLL_INTERVAL_MS);
 
 try {
   await startDevelopment();

@@ -1,0 +1,61 @@
+import { type ReactNode, useRef } from 'react';
+import { Pressable, type PressableProps, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+
+import { setLastPressedView } from '@/services/focus.service';
+import { FLOATING_SHADOW, SPRING } from '@/theme/effects';
+import { mergeClasses } from '@/utils/class-names';
+
+const PRESSED_SCALE = 0.97;
+const PRESSED_OPACITY = 0.8;
+
+export interface TouchableProps extends Omit<PressableProps, 'children' | 'style' | 'onPress'> {
+  onPress: () => unknown;
+  /** Styles the visible surface. */
+  className?: string;
+  /** Positions the control within its parent. */
+  containerClassName?: string;
+  isFloating?: boolean;
+  children: ReactNode;
+}
+
+/** The base of every control: it springs when pressed and has the button role by default. */
+export function Touchable({
+  onPress,
+  className,
+  containerClassName,
+  isFloating = false,
+  children,
+  ...props
+}: TouchableProps): ReactNode {
+  const pressableRef = useRef<View>(null);
+  const pressDepth = useSharedValue(0);
+  const animatedStyle = useAnimatedStyle(() => ({
+    opacity: 1 - pressDepth.get() * (1 - PRESSED_OPACITY),
+    transform: [{ scale: 1 - pressDepth.get() * (1 - PRESSED_SCALE) }],
+  }));
+
+  return (
+    <Pressable
+      ref={pressableRef}
+      role="button"
+      className={containerClassName}
+      onPressIn={() => pressDepth.set(withSpring(1, SPRING))}
+      onPressOut={() => pressDepth.set(withSpring(0, SPRING))}
+      onPress={() => {
+        setLastPressedView(pressableRef.current);
+        onPress();
+      }}
+      {...props}
+    >
+      <Animated.View style={[{ flexGrow: 1 }, animatedStyle]}>
+        <View
+          className={mergeClasses('grow', props.disabled && 'opacity-50', className)}
+          style={isFloating ? FLOATING_SHADOW : undefined}
+        >
+          {children}
+        </View>
+      </Animated.View>
+    </Pressable>
+  );
+}

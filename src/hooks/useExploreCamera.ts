@@ -1,0 +1,77 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type RefObject, useEffect, useRef, useState } from 'react';
+import { Dimensions } from 'react-native';
+
+import { APP_CONFIG } from '@/constants/app-config';
+import { ZOOM } from '@/constants/map';
+import type { MapHandle } from '@/platform/platform';
+import { locateDevice } from '@/services/location.service';
+import { listCacheEntries } from '@/services/spot-cache.service';
+import { requestCameraMove, useExploreStore } from '@/stores/explore.store';
+import { useLocationStore } from '@/stores/location.store';
+import { useNetworkStore } from '@/stores/network.store';
+import type { MapCamera, MapViewport } from '@/types/map.types';
+import { estimateBounds } from '@/utils/map-bounds';
+
+export interface ExploreCamera {
+  mapRef: RefObject<MapHandle | null>;
+  initialCamera: MapCamera;
+  viewport: MapViewport;
+  centerOnDevice: () => Promise<void>;
+  handleCameraIdle: (viewport: MapViewport) => void;
+  cancelAutoCenter: () => void;
+}
+
+function getInitialCamera(): MapCamera {
+  const newestCachedSpot = listCacheEntries().at(-1)?.spot;
+  const { lat, lng } =
+    useNetworkStore.getState().isOffline && newestCachedSpot
+      ? newestCachedSpot
+      : APP_CONFIG.defaultCenter;
+  return { center: { lat, lng }, zoom: ZOOM.street };
+}
+
+export function useExploreCamera(): ExploreCamera {
+  const mapRef = useRef<MapHandle>(null);
+  const shouldAutoCenterRef = useRef(true);
+  const [initialCamera] = useState(getInitialCamera);
+  // The native map need not report a first viewport, so the first query uses an estimate.
+  const [viewport, setViewport] = useState<MapViewport>(() => ({
+    ...initialCamera,
+    bounds: estimateBounds(initialCamera, Dimensions.get('window')),
+  }));
+  const position = useLocationStore((state) => state.position);
+  const requestedCamera = useExploreStore((state) => state.requestedCamera);
+  const isFocused = useIsFocused();
+
+  // The first position centres the map, unless something has moved the camera before it arrives.
+  useEffect(() => {
+    if (!position || !shouldAutoCenterRef.current || useExploreStore.getState().requestedCamera)
+      return;
+    requestCameraMove({ center: position, zoom: ZOOM.street });
+  }, [position]);
+
+  // A map under another screen may be detached, so a move waits until Explore is focused.
+  useEffect(() => {
+    if (!requestedCamera || !isFocused) return;
+    shouldAutoCenterRef.current = false;
+    mapRef.current?.moveCamera(requestedCamera);
+    useExploreStore.setState({ requestedCamera: null });
+  }, [requestedCamera, isFocused]);
+
+  async function centerOnDevice(): Promise<void> {
+    const center = await locateDevice();
+    if (center) requestCameraMove({ center, zoom: Math.max(viewport.zoom, ZOOM.street) });
+  }
+
+  function handleCameraIdle(idleViewport: MapViewport): void {
+    setViewport(idleViewport);
+    useExploreStore.setState({ center: idleViewport.center });
+  }
+
+  function cancelAutoCenter(): void {
+    shouldAutoCenterRef.current = false;
+  }
+
+  return { mapRef, initialCamera, viewport, centerOnDevice, handleCameraIdle, cancelAutoCenter };
+}

@@ -1,0 +1,6 @@
+import { registerRootComponent } from 'expo';
+
+import { createApp } from './app/create-app';
+import { phonePlatform } from './src/platform/phone/phone-platform';
+
+registerRootComponent(createApp(phonePlatform));

@@ -1,0 +1,202 @@
+import { createRequire } from 'node:module';
+
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import type { en } from '../../../src/i18n/locales/en.ts';
+import type { Backend } from '../../support/backend.ts';
+import { createImage } from '../../support/factories.ts';
+import { NetworkMonitor } from './network-monitor.ts';
+
+type Name = string | RegExp;
+
+/** A point on the map that no control covers at 390×844. */
+const MAP_POINT = { x: 20, y: 300 };
+
+/** Playwright compiles the app's files as CommonJS, so they have no named exports to import. */
+function loadLabels(language: string): typeof en {
+  return createRequire(import.meta.url)(`../../../src/i18n/locales/${language}.ts`)[language];
+}
+
+export async function createPhotoFile(options = {}) {
+  return {
+    name: 'photo.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await createImage(options).jpeg().toBuffer(),
+  };
+}
+
+/** Operates the app as a user does, finding controls by role and name. */
+export class AppDriver {
+  readonly network: NetworkMonitor;
+  /** The app's text in the browser's language. */
+  readonly labels: typeof en;
+
+  constructor(
+    readonly page: Page,
+    readonly backend: Backend,
+    locale: string,
+  ) {
+    this.network = new NetworkMonitor(page);
+    this.labels = loadLabels(locale.slice(0, 2));
+  }
+
+  /** Adds safe-area insets, and records external URLs in place of opening them. */
+  async emulatePhone() {
+    const hasNotch = this.page.viewportSize().height > 700;
+    const session = await this.page.context().newCDPSession(this.page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', {
+      insets: hasNotch ? { top: 47, bottom: 34 } : { top: 20, bottom: 0 },
+    });
+    await this.page.addInitScript(() => {
+      window.openedUrls = [];
+      window.open = (url) => void window.openedUrls.push(url);
+    });
+  }
+
+  async open({ user = undefined, path = '/' } = {}) {
+    if (user) await this.storeSession(user);
+    await this.page.goto(path);
+    await expect(this.page.getByRole('heading').first()).toBeAttached();
+  }
+
+  async openSpot(spot: { id: string }, user = undefined) {
+    await this.open({ user, path: `/s/${spot.id}` });
+    await expect(this.getButton(this.labels.spot.directions)).toBeVisible();
+  }
+
+  getByRole(role: Parameters<Page['getByRole']>[0], name: Name) {
+    return this.page.getByRole(role, { name, exact: true });
+  }
+
+  getButton(name: Name) {
+    return this.getByRole('button', name);
+  }
+
+  getField(name: Name) {
+    return this.getByRole('textbox', name);
+  }
+
+  getText(text: Name) {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  getToast(text: Name) {
+    return this.page.getByRole('alert').filter({ hasText: text });
+  }
+
+  /** A list row or the preview card. Its accessible name starts with the spot's title. */
+  getSpotRow(title: string) {
+    return this.getButton(new RegExp(`^${title}(,|$)`));
+  }
+
+  getMarkers(title?: string) {
+    const markers = this.page.getByTestId('marker');
+    return title ? markers.and(this.page.getByTitle(title, { exact: true })) : markers;
+  }
+
+  pressButton(name: Name) {
+    return this.getButton(name).click();
+  }
+
+  openTab(name: string) {
+    return this.getByRole('tab', name).click();
+  }
+
+  openFilters() {
+    return this.pressButton(new RegExp(`^${this.labels.filters.title}`));
+  }
+
+  openSpotList() {
+    return this.page
+      .getByRole('button', { expanded: false })
+      .and(this.page.locator('[aria-expanded]'))
+      .click();
+  }
+
+  async drag(from: { x: number; y: number }, deltaX: number, deltaY: number) {
+    const { mouse } = this.page;
+    await mouse.move(from.x, from.y);
+    await mouse.down();
+    await mouse.move(from.x + deltaX, from.y + deltaY, { steps: 8 });
+    // Resting before the release prevents inertia, so the distance is exact.
+    await this.page.waitForTimeout(100);
+    await mouse.up();
+  }
+
+  panMap(deltaX: number, deltaY = 0) {
+    return this.drag(MAP_POINT, deltaX, deltaY);
+  }
+
+  async swipeLeft(target: Locator) {
+    const { x, y, width, height } = await target.boundingBox();
+    await this.drag({ x: x + width - 20, y: y + height / 2 }, -240, 0);
+  }
+
+  async pickPhotos(files: { name: string; mimeType: string; buffer: Buffer }[]) {
+    await this.pressButton(this.labels.photos.add);
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.pressButton(this.labels.photos.library);
+    await (await fileChooser).setFiles(files);
+    await expect(this.getButton(this.labels.photos.add)).toHaveAttribute('aria-busy', 'false');
+  }
+
+  /** Opens Add spot and fills in step 2, without leaving it. */
+  async startSpot({ type = 'bench', name = '' } = {}) {
+    await this.pressButton(this.labels.tabs.addSpot);
+    await this.pressButton(this.labels.form.next);
+    await this.getByRole('radio', this.labels.spotTypes[type]).click();
+    await this.getField(this.labels.fields.name).fill(name);
+  }
+
+  async advanceToStep(step: keyof typeof en.form.steps) {
+    await this.pressButton(this.labels.form.next);
+    await expect(this.getByRole('heading', this.labels.form.steps[step])).toBeVisible();
+  }
+
+  /** From step 2 of the spot form to step 4. */
+  async advanceToPhotos() {
+    await this.advanceToStep('attributes');
+    await this.advanceToStep('photos');
+  }
+
+  async requestCode(email: string) {
+    await this.getField(this.labels.signIn.email).fill(email);
+    await this.pressButton(this.labels.signIn.sendCode);
+  }
+
+  async enterCode(email: string) {
+    await this.getField(this.labels.code.label).fill(await this.backend.mailbox.readCode(email));
+  }
+
+  async signInWithCode(email: string) {
+    await this.requestCode(email);
+    await this.enterCode(email);
+  }
+
+  async revokeSessions(user: { id: string }) {
+    this.network.allowFailedRequests();
+    await this.backend.database.pool.query('DELETE FROM sessions WHERE user_id = $1', [user.id]);
+  }
+
+  listOpenedUrls(): Promise<string[]> {
+    return this.page.evaluate(() => window.openedUrls);
+  }
+
+  readDeviceStorage(): Promise<Record<string, string>> {
+    return this.page.evaluate(() => ({ ...localStorage }));
+  }
+
+  async writeDeviceStorage(entries: Record<string, string>) {
+    // Any page of the origin that does not start the app will do.
+    await this.page.goto('/metadata.json');
+    await this.page.evaluate((values) => Object.assign(localStorage, values), entries);
+  }
+
+  private async storeSession(user: { token: string }) {
+    const { body } = await this.backend.request(user).get('/me').expect(200);
+    await this.writeDeviceStorage({
+      'preview.token': user.token,
+      'gingham.v1.session': JSON.stringify({ user: body }),
+    });
+  }
+}

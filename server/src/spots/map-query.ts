@@ -2,7 +2,7 @@
 import { type SQL, sql } from 'drizzle-orm';
 
 import { buildLaneScan, type LaneIndex } from './lane-scan.ts';
-import { buildSpotJson } from './spot-projection.ts';
+import { buildSpotRecord } from './spot-projection.ts';
 
 /** `sample` takes the lowest ranks in a view; `nearest` takes the closest spots in a circle. */
 export type MapQueryKind = 'sample' | 'sampleInCircle' | 'nearest';
@@ -79,7 +79,7 @@ function buildIdQuery(kind: MapQueryKind, laneIndex: LaneIndex): SQL {
 
 /** Yields the contract's SpotList as JSON text. One extra id is read to learn `truncated`. */
 export function buildMapQuery(kind: MapQueryKind, laneIndex: LaneIndex): SQL {
-  const spotJson = buildSpotJson({
+  const spotRecord = buildSpotRecord({
     viewerId: sql`request.viewer_id`,
     isModerator: sql`request.is_moderator`,
   });
@@ -92,7 +92,7 @@ export function buildMapQuery(kind: MapQueryKind, laneIndex: LaneIndex): SQL {
     LATERAL (
       SELECT
         ARRAY(
-          SELECT (SELECT ${spotJson} FROM spots WHERE spots.id = match_id)
+          SELECT (SELECT ${spotRecord} FROM spots WHERE spots.id = match_id)
           FROM unnest(ids[:request.max_count]) AS match_id
         ) AS items,
         cardinality(ids) > request.max_count AS truncated

@@ -1,4 +1,4 @@
-import { AMENITY_TYPES, type Spot } from '@gingham/contract';
+import { AMENITY_TYPES, type Photo, type Spot } from '@gingham/contract';
 import { eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Executor } from '../database/database.ts';
@@ -20,13 +20,15 @@ export function toViewerParameters(viewer: Viewer): ViewerParameters {
 /** Over `reports` and `spots`: the report is open, or was upheld and the spot is still hidden. */
 export const IS_CURRENT_REPORT = sql`(reports.state = 'open' OR (reports.state = 'actioned' AND spots.status = 'hidden'))`;
 
-/** Over `photos`: the contract's Photo. */
-export const PHOTO_JSON = sql<Spot['photos'][number]>`(
-  SELECT row_to_json(photo) FROM (
+const PHOTO_RECORD = sql`(
+  SELECT photo FROM (
     SELECT photos.id, photos.storage_key AS "storageKey", photos.width, photos.height,
       photos.position, 'uploaded' AS "uploadState"
   ) photo
 )`;
+
+/** Over `photos`: the contract's Photo. */
+export const PHOTO_JSON = sql<Photo>`row_to_json(${PHOTO_RECORD})`;
 
 const nearElements = AMENITY_TYPES.map(
   (type) =>
@@ -35,13 +37,13 @@ const nearElements = AMENITY_TYPES.map(
 const NEAR_ARRAY = sql.raw(`array_remove(ARRAY[${nearElements.join(', ')}], NULL)`);
 
 /**
- * Over `spots`: the contract's Spot. Every response that contains a spot uses this expression.
- * PostgreSQL builds the JSON, so the map's response passes through Node unparsed.
+ * Over `spots`: a record with the fields of the contract's Spot. Every response that contains a
+ * spot uses it. PostgreSQL serialises it, so the map's response passes through Node unparsed.
  */
-export function buildSpotJson({ viewerId, isModerator }: ViewerParameters): SQL<Spot> {
+export function buildSpotRecord({ viewerId, isModerator }: ViewerParameters): SQL {
   const maySeeReports = sql`(${isModerator}::boolean OR spots.owner_id = ${viewerId}::uuid)`;
-  return sql<Spot>`(
-    SELECT row_to_json(spot) FROM (
+  return sql`(
+    SELECT spot FROM (
       SELECT
         spots.id,
         spots.owner_id AS "ownerId",
@@ -62,7 +64,8 @@ export function buildSpotJson({ viewerId, isModerator }: ViewerParameters): SQL<
         spots.changing_table AS "changingTable",
         ${NEAR_ARRAY} AS near,
         ARRAY(
-          SELECT ${PHOTO_JSON} FROM photos WHERE photos.spot_id = spots.id ORDER BY photos.position
+          SELECT ${PHOTO_RECORD} FROM photos
+          WHERE photos.spot_id = spots.id ORDER BY photos.position
         ) AS photos,
         spots.status,
         spots.hidden_reason AS "hiddenReason",
@@ -76,6 +79,11 @@ export function buildSpotJson({ viewerId, isModerator }: ViewerParameters): SQL<
         spots.updated_at AS "updatedAt"
     ) spot
   )`;
+}
+
+/** Over `spots`: the contract's Spot. */
+export function buildSpotJson(viewer: ViewerParameters): SQL<Spot> {
+  return sql<Spot>`row_to_json(${buildSpotRecord(viewer)})`;
 }
 
 /** Reads a spot that the caller has already established `viewer` may see. */

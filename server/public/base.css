@@ -5,6 +5,7 @@
   --text: #111827;
   --muted: #6b7280;
   --accent: #047857;
+  --on-accent: #ffffff;
   --accent-tint: #ecfdf5;
   --brand-text: #064e3b;
   --check: rgb(16 185 129 / 16%);
@@ -15,15 +16,16 @@
 @media (prefers-color-scheme: dark) {
   :root {
     --page: #0f1512;
-    --surface: #19211d;
-    --line: #2c3732;
-    --text: #f3f4f6;
-    --muted: #a3aea9;
-    --accent: #6ee7b7;
+    --surface: #18201d;
+    --line: #313d38;
+    --text: #f1f5f3;
+    --muted: #a3b1aa;
+    --accent: #4adea4;
+    --on-accent: #06231a;
     --accent-tint: #12352a;
     --brand-text: #ecfdf5;
     --check: rgb(16 185 129 / 10%);
-    --danger: #fca5a5;
+    --danger: #fb8a8a;
     --danger-tint: #381a1a;
   }
 }
@@ -139,8 +141,8 @@ footer a {
   padding: 8px 16px;
   border: 1px solid transparent;
   border-radius: 16px;
-  background: #047857;
-  color: #ffffff;
+  background: var(--accent);
+  color: var(--on-accent);
   font: inherit;
   font-weight: 800;
   text-decoration: none;
@@ -158,5 +160,5 @@ footer a {
 }
 
 .button.danger {
-  background: #dc2626;
+  background: var(--danger);
 }

@@ -1,22 +1,3 @@
-.bench {
-  --type-color: #047857;
-}
-.table {
-  --type-color: #b45309;
-}
-.viewpoint {
-  --type-color: #7c3aed;
-}
-.fountain {
-  --type-color: #0369a1;
-}
-.toilet {
-  --type-color: #be185d;
-}
-.bin {
-  --type-color: #475569;
-}
-
 .icon {
   flex: none;
   width: 1.25em;
@@ -100,15 +81,55 @@
   font-weight: 700;
 }
 
-.tinted {
-  background: color-mix(in srgb, var(--type-color) 11%, var(--page));
-  color: color-mix(in srgb, var(--type-color) 88%, black);
+.bench {
+  color: #047857;
+  background: #e3f3ed;
+}
+.table {
+  color: #b45309;
+  background: #fdf3e3;
+}
+.viewpoint {
+  color: #7c3aed;
+  background: #f2ebfd;
+}
+.fountain {
+  color: #0369a1;
+  background: #e4f1f8;
+}
+.toilet {
+  color: #be185d;
+  background: #fbe9f0;
+}
+.bin {
+  color: #475569;
+  background: #eceef1;
 }
 
 @media (prefers-color-scheme: dark) {
-  .tinted {
-    background: color-mix(in srgb, var(--type-color) 28%, var(--page));
-    color: color-mix(in srgb, var(--type-color) 42%, white);
+  .bench {
+    color: #4adea4;
+    background: #12352a;
+  }
+  .table {
+    color: #f9b556;
+    background: #3b2a12;
+  }
+  .viewpoint {
+    color: #c0a5fb;
+    background: #2e2449;
+  }
+  .fountain {
+    color: #6cc5f5;
+    background: #123042;
+  }
+  .toilet {
+    color: #f792c1;
+    background: #421c2e;
+  }
+  .bin {
+    color: #b4c0d0;
+    background: #29313c;
   }
 }
 

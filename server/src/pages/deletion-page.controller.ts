@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { AccountDeletionService } from '../account-deletion/account-deletion.service.ts';
 import { AccountsService } from '../accounts/accounts.service.ts';
 import { CodesService } from '../auth/codes.service.ts';
+import { Anonymous } from '../http/access.decorators.ts';
 import { Origin, type RequestOrigin } from '../http/request-origin.decorator.ts';
 import type { Address } from '../messaging/messages.service.ts';
 import { DeletionPageErrorFilter } from './deletion-page-error.filter.ts';
@@ -29,12 +30,14 @@ export class DeletionPageController {
   ) {}
 
   @Get()
+  @Anonymous()
   @HtmlPage()
   sendForm(@Res() response: Response): void {
     this.renderer.sendPage(response, createDeletionFormPage({ step: 'email' }));
   }
 
   @Post()
+  @Anonymous()
   @HtmlPage()
   @HttpCode(HttpStatus.OK)
   @ApiConsumes('application/x-www-form-urlencoded')

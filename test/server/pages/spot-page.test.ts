@@ -53,7 +53,7 @@ describe('a shared spot', () => {
       /<li class="badge">.*?<\/svg>(.*?)<\/li>/g,
     );
 
-    expect([...badges].map(([, label]) => label)).toEqual(['Shaded', 'Calm', 'Free to use']);
+    expect([...badges].map(([, label]) => label)).toEqual(['Shaded', 'Calm', 'Free']);
   });
 
   test('links to walking directions and to the app', async () => {

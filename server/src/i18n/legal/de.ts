@@ -16,6 +16,7 @@ export const germanLegalTexts = {
         paragraphs: [
           'Füge nur echte, öffentlich zugängliche Orte hinzu und nur Texte und Fotos, die du teilen darfst.',
           'Sie gehören weiter dir. Du erlaubst uns, sie zu speichern, zu verkleinern und allen mit deinem Anzeigenamen zu zeigen, bis du sie löschst.',
+          'Du erlaubst uns außerdem, die Fakten zu einem Platz (Art, Name, Position und Merkmale) unter der Open Database License zu veröffentlichen. Beschreibung, Fotos und dein Name gehören nicht dazu. Bereits weitergegebene Kopien lassen sich nicht zurückholen.',
         ],
       },
       {
@@ -41,6 +42,7 @@ export const germanLegalTexts = {
         heading: 'Daten von anderen',
         paragraphs: [
           'Importierte Plätze und Parks: © OpenStreetMap-Mitwirkende, unter der Open Database License. Ortsnamen stammen von GeoNames, unter CC BY 4.0. Die Karte in der App kommt von Google; für sie gelten die Bedingungen von Google Maps.',
+          'Eine Kopie der Platzdaten unter der Open Database License erhältst du auf Anfrage kostenlos von {{contactEmail}}.',
         ],
       },
       {

@@ -16,6 +16,7 @@ export const englishLegalTexts = {
         paragraphs: [
           'Add only real places that are open to the public, and only text and photos that you have the right to share.',
           'They stay yours. You allow us to store and resize them and to show them to anyone, with your display name, until you delete them.',
+          'You also allow us to publish a spot’s facts (its type, name, position and attributes) under the Open Database License. That excludes its description, photos and author. Copies that were already handed out can’t be recalled.',
         ],
       },
       {
@@ -41,6 +42,7 @@ export const englishLegalTexts = {
         heading: 'Data from others',
         paragraphs: [
           'Imported spots and parks are © OpenStreetMap contributors, under the Open Database License. Town names come from GeoNames, under CC BY 4.0. The map in the app is provided by Google, and the Google Maps terms apply to it.',
+          'A copy of the spot data under the Open Database License is free on request from {{contactEmail}}.',
         ],
       },
       {

@@ -16,6 +16,7 @@ export const frenchLegalTexts = {
         paragraphs: [
           'N’ajoutez que des lieux réels et ouverts au public, et uniquement des textes et des photos que vous avez le droit de partager.',
           'Ils restent les vôtres. Vous nous autorisez à les conserver, à les redimensionner et à les montrer à tous, avec votre nom affiché, jusqu’à ce que vous les supprimiez.',
+          'Vous nous autorisez aussi à publier les données factuelles d’un coin (type, nom, position et caractéristiques) sous Open Database License, à l’exclusion de sa description, de ses photos et de son auteur. Les copies déjà remises ne peuvent pas être rappelées.',
         ],
       },
       {
@@ -41,6 +42,7 @@ export const frenchLegalTexts = {
         heading: 'Données de tiers',
         paragraphs: [
           'Les coins et parcs importés sont © les contributeurs d’OpenStreetMap, sous Open Database License. Les noms de villes proviennent de GeoNames, sous CC BY 4.0. La carte de l’application est fournie par Google et soumise aux conditions de Google Maps.',
+          'Une copie des données des coins sous Open Database License est fournie gratuitement sur demande à {{contactEmail}}.',
         ],
       },
       {

@@ -29,7 +29,7 @@ export const en = {
   },
   details: {
     backrest: { yes: 'Backrest', no: 'No backrest' },
-    fee: { yes: 'Fee charged', no: 'Free to use' },
+    fee: { yes: 'Paid', no: 'Free' },
     changingTable: { yes: 'Changing table', no: 'No changing table' },
   },
   spotPage: {

@@ -52,6 +52,8 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
+  // Playwright requires a fixture's first parameter to be a destructuring pattern.
+  { files: ['test/e2e/support/fixtures.ts'], rules: { 'no-empty-pattern': 'off' } },
   {
     files: SOURCE,
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },

@@ -12,7 +12,7 @@ import {
   FILTER_ARBITRARIES,
 } from './arbitraries.ts';
 import { addExpectedNear, findExpectedSpots } from './brute-force.ts';
-import { findSpots, insertSpotBatch, listIds } from './map-calls.ts';
+import { findSpots, insertSpotBatch, listIds, WORLD } from './map-calls.ts';
 
 const SPOTS_PER_AREA = 450;
 const RUN_OPTIONS = { numRuns: 60 };
@@ -63,6 +63,9 @@ function assertForQueries(areaArbitraries, expectAnswer) {
 test('the generated spots occupy every tier', () => {
   expect(new Set(rows.map(({ tier }) => tier)).size).toBe(TIER_THRESHOLDS.length);
 });
+
+test('the whole world, with any filters, returns its matches of lowest rank', () =>
+  assertForQueries({ bounds: fc.constant(WORLD) }, expectLowestRanks));
 
 describe.each(Object.entries(AREAS))('%s, with any filters', (_description, area) => {
   const bounds = createBoundsArbitrary(area);

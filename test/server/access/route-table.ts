@@ -142,7 +142,7 @@ export const ROUTE_TABLE: Record<string, RouteCase> = {
   'PUT /moderation/suspensions/{userId}': { expected: allowModerators(204) },
   'DELETE /moderation/suspensions/{userId}': { expected: allowModerators(204) },
 
-  'GET /s/{id}': { expected: { ...READ_STATUS_CODES, hidden: [404, 404, 404, 404] } },
+  'GET /s/{id}': { expected: READ_STATUS_CODES },
   'GET /terms': { expected: allowEveryone(200) },
   'GET /privacy': { expected: allowEveryone(200) },
   'GET /delete-account': { expected: allowEveryone(200) },

@@ -28,27 +28,38 @@ export function GoogleMapView({
 }: MapViewProps): ReactNode {
   const mapRef = useRef<MapView>(null);
   const isReadyRef = useRef(false);
-  const pendingCameraRef = useRef<MapCamera>(null);
+  /** The latest requested camera, until a gesture overrides it. */
+  const requestedCameraRef = useRef<Camera>(null);
+  const gestureCountRef = useRef(0);
 
   function moveCamera(camera: MapCamera): void {
-    // Android ignores a camera move before the map is ready.
-    if (!isReadyRef.current) pendingCameraRef.current = camera;
-    else if (isAnimated) mapRef.current?.animateCamera(toGoogleCamera(camera));
-    else mapRef.current?.setCamera(toGoogleCamera(camera));
+    requestedCameraRef.current = toGoogleCamera(camera);
+    if (!isReadyRef.current) return;
+    if (isAnimated) mapRef.current?.animateCamera(requestedCameraRef.current);
+    else mapRef.current?.setCamera(requestedCameraRef.current);
   }
   useImperativeHandle(ref, () => ({ moveCamera }));
 
+  // Android ignores a move before the map is ready. It also restores the map from saved state and
+  // fires this event again whenever the screen is re-attached, which can undo a move.
   function handleMapReady(): void {
     isReadyRef.current = true;
-    if (pendingCameraRef.current) moveCamera(pendingCameraRef.current);
-    pendingCameraRef.current = null;
+    if (requestedCameraRef.current) mapRef.current?.setCamera(requestedCameraRef.current);
+  }
+
+  function handleGestureStart(): void {
+    requestedCameraRef.current = null;
+    gestureCountRef.current += 1;
+    onGestureStart();
   }
 
   async function reportViewport(region: Region): Promise<void> {
+    const gestureCount = gestureCountRef.current;
     // A region's latitude is the midpoint of its edges, which is not the centre of the screen.
     // The call rejects if the map was detached in the meantime, and then nobody needs the result.
     const camera = await mapRef.current?.getCamera().catch(() => undefined);
-    if (camera?.zoom === undefined) return;
+    const hasNewerGesture = gestureCountRef.current !== gestureCount;
+    if (camera?.zoom === undefined || hasNewerGesture) return;
     onCameraIdle({
       center: { lat: camera.center.latitude, lng: wrapLongitude(camera.center.longitude) },
       zoom: camera.zoom,
@@ -75,7 +86,7 @@ export function GoogleMapView({
       moveOnMarkerPress={false}
       onMapReady={handleMapReady}
       onRegionChangeStart={(_region, { isGesture }) => {
-        if (isGesture) onGestureStart();
+        if (isGesture) handleGestureStart();
       }}
       onRegionChangeComplete={(region) => void reportViewport(region)}
       onPress={({ nativeEvent }) => {

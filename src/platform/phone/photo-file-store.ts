@@ -12,7 +12,7 @@ function getPhotoFile(photoId: string): File {
   return new File(getPhotoDirectory(), `${photoId}.jpg`);
 }
 
-export const photoFileStore: PhotoFileStore = {
+export const photoFileStore: PhotoFileStore & { deleteTemporaryFile(uri: string): void } = {
   async savePhoto(photoId, temporaryUri) {
     getPhotoDirectory().create({ idempotent: true });
     await new File(temporaryUri).move(getPhotoFile(photoId));
@@ -25,6 +25,11 @@ export const photoFileStore: PhotoFileStore = {
     const { uri, name } = getPhotoFile(photoId);
     // React Native streams a part of this shape from disk; the DOM typings know only Blob.
     formData.append(fieldName, { uri, name, type: 'image/jpeg' } as unknown as Blob);
+  },
+
+  deleteTemporaryFile(uri) {
+    const file = new File(uri);
+    if (uri.startsWith(Paths.cache.uri) && file.exists) file.delete();
   },
 
   deletePhotosExcept(photoIds) {

@@ -21,8 +21,13 @@ function buildExpoEnvironment(apiUrl: string): Environment {
 export function startPreviewMetro(apiUrl: string): ChildProcess {
   const metro = spawn(process.execPath, [...START_ARGUMENTS, '--web', '--localhost'], {
     cwd: resolveProjectPath('dev/preview'),
-    // Expo exits when it cannot open a browser, as over SSH or in a container.
-    env: { ...buildExpoEnvironment(apiUrl), BROWSER: 'none' },
+    env: {
+      ...buildExpoEnvironment(apiUrl),
+      // Expo exits when it cannot open a browser, as over SSH or in a container.
+      BROWSER: 'none',
+      // Even with --localhost, Expo would announce the server to the local network by mDNS.
+      EXPO_UNSTABLE_BONJOUR: '0',
+    },
     // With stdout piped, Expo omits its QR code and key menu, which apply to phones only.
     stdio: ['ignore', 'pipe', 'inherit'],
   });

@@ -68,7 +68,7 @@ function printSummary(apiUrl: string, metroUrl: string): void {
   console.log(`
 Gingham is running. Ctrl-C stops it.
 
-  ${isPhone ? 'Metro' : 'App  '}        ${metroUrl}
+  ${isPhone ? 'Metro' : 'App  '}        ${metroUrl}  (the first load waits for the bundler)
   API          ${apiUrl}
   Inbox        http://localhost:${PORTS.inbox}  (sign-in codes, by email and SMS)
 

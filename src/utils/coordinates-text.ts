@@ -18,7 +18,7 @@ export function formatCoordinates({ lat, lng }: Coordinates): string {
 /** Parses "48.137, 11.575" or, with decimal commas, "48,137 11,575". Returns null otherwise. */
 export function parseCoordinates(text: string): Coordinates | null {
   const pair = text.replace(/[()°]/g, '').replace(/−/g, '-').trim();
-  const separator = /[\s;]/.test(pair) ? /\s*;\s*|\s*,?\s+/ : ',';
+  const separator = /[\s;]/.test(pair) ? /\s*;\s*|\s*,\s+|\s+,?/ : ',';
   const result = pairSchema.safeParse(pair.split(separator));
   return result.success ? { lat: result.data[0], lng: result.data[1] } : null;
 }

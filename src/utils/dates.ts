@@ -16,7 +16,8 @@ export function formatDate(timestamp: string, language: string): string {
 export function formatDaysAgo(utcDate: string, now: Date, language: string): string | null {
   const utcToday = now.toISOString().slice(0, 10);
   if (utcDate >= utcToday) return null;
-  return formatDistanceStrict(parseISO(utcDate), parseISO(utcToday), {
+  // `new Date` reads a date as UTC. A local day can last 23 hours, which would be shown as such.
+  return formatDistanceStrict(new Date(utcDate), new Date(utcToday), {
     addSuffix: true,
     locale: LOCALE_BY_LANGUAGE[language],
   });

@@ -34,6 +34,9 @@ export async function startServerProcess(
   const listeningLine = await waitUntil('the server listens', () => {
     if (child.exitCode !== null) throw new Error(`The server exited:\n${outputLines.join('\n')}`);
     return outputLines.find((line) => line.includes('"msg":"listening"'));
+  }).catch((error) => {
+    child.kill('SIGKILL');
+    throw error;
   });
   return {
     url: JSON.parse(listeningLine).url as string,

@@ -139,6 +139,17 @@ describe('after two servers sweep concurrently', () => {
   });
 });
 
+test('an upload that stalls until its files may be swept gets 503', async ({ onTestFinished }) => {
+  const owner = await createUser(backend);
+  const spot = await createSpot(backend, owner);
+  const setDefault = (expression: string) =>
+    pool.query(`ALTER TABLE orphaned_files ALTER created_at SET DEFAULT ${expression}`);
+  await setDefault("now() - interval '1 hour'");
+  onTestFinished(() => setDefault('now()'));
+
+  await uploadPhoto(backend.request(owner), spot.id).expect(503);
+});
+
 test('a server on the wrong database removes no photo, however old', async ({ onTestFinished }) => {
   const owner = await createUser(backend);
   await createPhoto(backend, owner, await createSpot(backend, owner));

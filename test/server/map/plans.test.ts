@@ -2,7 +2,8 @@
 import 'reflect-metadata';
 
 import { IMPORT_ACCOUNT_ID } from '@gingham/contract';
-import { sql } from 'drizzle-orm';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import type { PoolClient } from 'pg';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { spots } from '../../../server/src/database/schema/spots.ts';
@@ -41,20 +42,25 @@ function insertRandomSpots({ pool }: TestDatabase, spotCount: number) {
     FROM generate_series(1, ${spotCount})`);
 }
 
-/** Counts the rows that `runStatements` reads from `spots` and the entries it reads from its indexes. */
-function countReadRows({ orm }: TestDatabase, runStatements) {
-  return runSpotTransaction(orm, async (transaction) => {
-    async function readCounter() {
-      const { rows } = await transaction.execute(sql`
-        SELECT pg_stat_get_xact_tuples_returned('spots'::regclass)
-          + sum(pg_stat_get_xact_tuples_returned(indexrelid)) AS count
-        FROM pg_index WHERE indrelid = 'spots'::regclass`);
-      return Number(rows[0].count);
-    }
+/** Counts the rows and index entries of `spots` that `runStatements` reads on `client`. */
+function countReadRows(client: PoolClient, runStatements) {
+  async function readCounter() {
+    const { rows } = await client.query(`
+      SELECT pg_stat_get_xact_tuples_returned('spots'::regclass)
+        + sum(pg_stat_get_xact_tuples_returned(indexrelid)) AS count
+      FROM pg_index WHERE indrelid = 'spots'::regclass`);
+    return Number(rows[0].count);
+  }
+
+  return runSpotTransaction(drizzle(client), async (transaction) => {
     const countBefore = await readCounter();
     await runStatements(transaction);
     return (await readCounter()) - countBefore;
   });
+}
+
+function runMapQuery(client: PoolClient, fields) {
+  return new MapService(client).findSpotsAsJson(createQuery(fields), undefined);
 }
 
 describe.each([
@@ -62,6 +68,7 @@ describe.each([
   { statistics: 'stale', analyzedSpotCount: 1 },
 ])('with $statistics statistics', ({ analyzedSpotCount }) => {
   let database: TestDatabase;
+  let client: PoolClient;
 
   beforeAll(async () => {
     database = await createMigratedDatabase();
@@ -69,16 +76,18 @@ describe.each([
     await insertRandomSpots(database, analyzedSpotCount);
     await database.pool.query('VACUUM ANALYZE spots');
     await insertRandomSpots(database, SPOT_COUNT - analyzedSpotCount);
+    client = await database.pool.connect();
   });
-  afterAll(() => database.drop());
+  afterAll(() => {
+    client.release();
+    return database.drop();
+  });
 
   test.each(QUERIES)(
     'a query for %s reads a small part of the table',
     async (_description, fields) => {
       for (let execution = 0; execution <= CUSTOM_PLAN_COUNT; execution += 1) {
-        const readRowCount = await countReadRows(database, (transaction) =>
-          new MapService(transaction).findSpotsAsJson(createQuery(fields), undefined),
-        );
+        const readRowCount = await countReadRows(client, () => runMapQuery(client, fields));
 
         expect(readRowCount).toBeLessThan(MAX_READ_ROW_COUNT);
       }
@@ -86,17 +95,15 @@ describe.each([
   );
 
   test('the map statements settle on a cached plan', async () => {
-    const { rows } = await database.orm.transaction(async (transaction) => {
-      const map = new MapService(transaction);
-      for (const [, fields] of QUERIES) {
-        for (let execution = 0; execution <= CUSTOM_PLAN_COUNT; execution += 1) {
-          await map.findSpotsAsJson(createQuery(fields), undefined);
-        }
+    for (const [, fields] of QUERIES) {
+      for (let execution = 0; execution <= CUSTOM_PLAN_COUNT; execution += 1) {
+        await runMapQuery(client, fields);
       }
-      return transaction.execute(
-        sql`SELECT DISTINCT custom_plans::int FROM pg_prepared_statements`,
-      );
-    });
+    }
+
+    const { rows } = await client.query(
+      'SELECT DISTINCT custom_plans::int FROM pg_prepared_statements',
+    );
 
     expect(rows).toEqual([{ custom_plans: CUSTOM_PLAN_COUNT }]);
   });
@@ -107,7 +114,7 @@ describe.each([
       .values({ ownerId: IMPORT_ACCOUNT_ID, type: 'fountain', ...CIRCLE_AROUND_ALL.center })
       .returning();
 
-    const readRowCount = await countReadRows(database, (transaction) =>
+    const readRowCount = await countReadRows(client, (transaction) =>
       refreshNearBits(transaction, fountains),
     );
 

@@ -75,7 +75,8 @@ export function RootNavigator({ onReady }: RootNavigatorProps): ReactNode {
         <Stack.Screen
           name="SignIn"
           component={SignInScreen}
-          options={{ animation: 'slide_from_bottom' }}
+          // It can open above a sheet, and iOS would push a card behind that.
+          options={{ presentation: 'fullScreenModal', animation: 'slide_from_bottom' }}
         />
         <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
         <Stack.Screen name="Password" component={PasswordScreen} />

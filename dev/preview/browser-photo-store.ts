@@ -33,6 +33,8 @@ export const browserPhotoStore: PhotoFileStore = {
     if (photo) formData.append(fieldName, photo.blob, `${photoId}.jpg`);
   },
 
+  deleteTemporaryFile: (uri) => URL.revokeObjectURL(uri),
+
   deletePhotosExcept(photoIds) {
     for (const photoId of photosById.keys()) {
       if (photoIds.includes(photoId)) continue;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { askChoice } from '@/services/dialog.service';
 import { addDraftPhotos, countFreePhotoSlots } from '@/services/draft-photos.service';
+import { updateDraft } from '@/services/drafts.service';
 import { pickImageUris, recoverPickedImageUris } from '@/services/photo-picker.service';
 import { getErrorMessage, showToast } from '@/services/toast.service';
 
@@ -34,7 +35,10 @@ export function usePhotoPicker(spotId: string): PhotoPicker {
       },
     ]);
     const freeSlotCount = countFreePhotoSlots(spotId);
-    if (source && freeSlotCount > 0) addPhotos(() => pickImageUris(source, freeSlotCount));
+    if (!source || freeSlotCount === 0) return;
+    // Only modified drafts are stored, and Android may end the app while the camera is open.
+    if (source === 'camera') updateDraft(spotId, () => ({ isModified: true }));
+    addPhotos(() => pickImageUris(source, freeSlotCount));
   }
 
   return { pickPhotos, isPreparing: isPending };

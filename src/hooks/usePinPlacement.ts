@@ -64,7 +64,7 @@ export function usePinPlacement(): PinPlacement {
   }
 
   async function moveToDevice(): Promise<void> {
-    const position = await locateDevice();
+    const position = await locateDevice({ needsFreshFix: true });
     if (!position) return;
     movePin(position);
     setCoordinatesText(formatCoordinates(position));

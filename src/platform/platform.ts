@@ -47,6 +47,8 @@ export interface PhotoFileStore {
   getPhotoUri(photoId: string): string;
   appendPhoto(formData: FormData, fieldName: string, photoId: string): void;
   deletePhotosExcept(photoIds: string[]): void;
+  /** Deletes a copy that the picker made, which still has its GPS tags. */
+  deleteTemporaryFile(uri: string): void;
 }
 
 export interface SharedFile {

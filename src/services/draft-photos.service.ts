@@ -40,6 +40,7 @@ export async function addDraftPhotos(spotId: string, imageUris: string[]): Promi
       showToast({ tone: 'error', message: i18n.t(`errors.${code}`) });
     }
   }
+  for (const imageUri of imageUris) getPlatform().photoFileStore.deleteTemporaryFile(imageUri);
 }
 
 /** Records every removed id: an upload that seemed to fail may have reached the server. */

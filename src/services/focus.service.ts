@@ -1,19 +1,23 @@
+import type { RefObject } from 'react';
 import { AccessibilityInfo, type View } from 'react-native';
 
+type ViewRef = RefObject<View | null>;
+
 // React Native cannot tell which view a screen reader is on, so the last pressed one stands for it.
-let lastPressedView: View | null = null;
+// It is kept as a ref, which is null once the view has unmounted.
+let lastPressedRef: ViewRef = { current: null };
 
-export function setLastPressedView(view: View | null): void {
-  lastPressedView = view;
+export function setLastPressedRef(viewRef: ViewRef): void {
+  lastPressedRef = viewRef;
 }
 
-export function getLastPressedView(): View | null {
-  return lastPressedView;
+export function getLastPressedRef(): ViewRef {
+  return lastPressedRef;
 }
 
-/** Moves both the keyboard focus and, where there is one, the screen reader's cursor. */
-export function moveFocusTo(view: View | null): void {
+/** Moves the screen reader's cursor and the keyboard focus, on the platforms that support each. */
+export function moveFocusTo({ current: view }: ViewRef): void {
   if (!view) return;
-  view.focus();
   AccessibilityInfo.sendAccessibilityEvent?.(view, 'focus');
+  view.focus();
 }

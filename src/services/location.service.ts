@@ -12,7 +12,7 @@ import { showToast } from './toast.service';
 
 const POSITION_TIMEOUT_MS = 10_000;
 const LAST_KNOWN_MAX_AGE_MS = 5 * 60_000;
-const TRACKING_DISTANCE_M = 15;
+const TRACKING_DISTANCE_M = 5;
 
 let pendingPositionRequest: Promise<DevicePosition | null> | undefined;
 
@@ -77,7 +77,7 @@ function requestPosition(): Promise<DevicePosition | null> {
 }
 
 /** Locates the device at the user's request. Resolves to null after saying why it could not. */
-export async function locateDevice(): Promise<DevicePosition | null> {
+export async function locateDevice({ needsFreshFix = false } = {}): Promise<DevicePosition | null> {
   // Android only guesses whether it can ask again, so the request always comes first.
   const permission = await requestLocationPermission();
   if (permission === 'blocked') {
@@ -91,7 +91,10 @@ export async function locateDevice(): Promise<DevicePosition | null> {
     showToast({ tone: 'error', message: i18n.t('location.denied') });
     return null;
   }
-  const position = useLocationStore.getState().position ?? (await requestPosition());
+  const trackedPosition = useLocationStore.getState().position;
+  if (trackedPosition && !needsFreshFix) return trackedPosition;
+
+  const position = (await requestPosition()) ?? trackedPosition;
   if (!position) showToast({ tone: 'error', message: i18n.t('location.unavailable') });
   return position;
 }

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -20,6 +20,9 @@ const TABS = [
 /** The add button occupies the middle fifth of the bar, just before this tab. */
 const FIRST_RIGHT_TAB_INDEX = 2;
 
+/** iOS has no trait for a tab, and VoiceOver would not announce one as a control. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const { openAddForm } = useSpotFormLauncher();
@@ -37,7 +40,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           return (
             <Touchable
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={t(`tabs.${name}`)}

@@ -48,6 +48,8 @@ export function TextField({
           placeholderTextColor={palette.muted}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+          // The field grows with its text, and the screen around it scrolls.
+          scrollEnabled={!inputProps.multiline}
           {...inputProps}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}

@@ -2,7 +2,7 @@ import { type ReactNode, useRef } from 'react';
 import { Pressable, type PressableProps, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
-import { setLastPressedView } from '@/services/focus.service';
+import { setLastPressedRef } from '@/services/focus.service';
 import { FLOATING_SHADOW, SPRING } from '@/theme/effects';
 import { mergeClasses } from '@/utils/class-names';
 
@@ -43,7 +43,7 @@ export function Touchable({
       onPressIn={() => pressDepth.set(withSpring(1, SPRING))}
       onPressOut={() => pressDepth.set(withSpring(0, SPRING))}
       onPress={() => {
-        setLastPressedView(pressableRef.current);
+        setLastPressedRef(pressableRef);
         onPress();
       }}
       {...props}

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 
 import { expect, type Locator, type Page } from '@playwright/test';
@@ -5,7 +6,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import type { en } from '../../../src/i18n/locales/en.ts';
 import type { Backend } from '../../support/backend.ts';
 import { createImage } from '../../support/factories.ts';
-import { NetworkMonitor } from './network-monitor.ts';
+import { ANY_REQUEST, NetworkMonitor } from './network-monitor.ts';
 
 type Name = string | RegExp;
 
@@ -44,9 +45,11 @@ export class AppDriver {
   async emulatePhone() {
     const hasNotch = this.page.viewportSize().height > 700;
     const session = await this.page.context().newCDPSession(this.page);
-    await session.send('Emulation.setSafeAreaInsetsOverride', {
-      insets: hasNotch ? { top: 47, bottom: 34 } : { top: 20, bottom: 0 },
-    });
+    const insets = hasNotch ? { top: 47, bottom: 34 } : { top: 20, bottom: 0 };
+    // A navigation resets the override. The call fails if the page has closed in the meantime.
+    this.page.on('framenavigated', () =>
+      session.send('Emulation.setSafeAreaInsetsOverride', { insets }).catch(() => {}),
+    );
     await this.page.addInitScript(() => {
       window.openedUrls = [];
       window.open = (url) => void window.openedUrls.push(url);
@@ -57,6 +60,21 @@ export class AppDriver {
     if (user) await this.storeSession(user);
     await this.page.goto(path);
     await expect(this.page.getByRole('heading').first()).toBeAttached();
+  }
+
+  /** Restarts without a connection, once the device has stored `storedText`. */
+  async restartOffline(storedText: string) {
+    await this.waitUntilStored(storedText);
+    // The browser's own offline mode would also block the preview's files.
+    await this.page.addInitScript(() =>
+      Object.defineProperty(navigator, 'onLine', { value: false }),
+    );
+    await this.network.failRequests(ANY_REQUEST);
+    await this.open();
+  }
+
+  async waitUntilStored(text: string) {
+    await expect.poll(async () => JSON.stringify(await this.readDeviceStorage())).toContain(text);
   }
 
   async openSpot(spot: { id: string }, user = undefined) {
@@ -89,6 +107,15 @@ export class AppDriver {
     return this.getButton(new RegExp(`^${title}(,|$)`));
   }
 
+  /** From top to bottom. A recycling list's DOM order is not its visual order. */
+  listRowTitles(titlePattern: string) {
+    return this.getSpotRow(titlePattern).evaluateAll((rows) =>
+      rows
+        .sort((left, right) => left.getBoundingClientRect().top - right.getBoundingClientRect().top)
+        .map((row) => row.ariaLabel.split(',')[0]),
+    );
+  }
+
   getMarkers(title?: string) {
     const markers = this.page.getByTestId('marker');
     return title ? markers.and(this.page.getByTitle(title, { exact: true })) : markers;
@@ -96,6 +123,10 @@ export class AppDriver {
 
   pressButton(name: Name) {
     return this.getButton(name).click();
+  }
+
+  pressDialogButton(name: string) {
+    return this.page.getByRole('alertdialog').getByRole('button', { name, exact: true }).click();
   }
 
   openTab(name: string) {
@@ -125,6 +156,12 @@ export class AppDriver {
 
   panMap(deltaX: number, deltaY = 0) {
     return this.drag(MAP_POINT, deltaX, deltaY);
+  }
+
+  async expectMapCenter({ lat, lng }) {
+    await expect
+      .poll(() => this.network.getLastQueriedCenter())
+      .toEqual({ lat: expect.closeTo(lat, 4), lng: expect.closeTo(lng, 4) });
   }
 
   async swipeLeft(target: Locator) {
@@ -157,6 +194,35 @@ export class AppDriver {
   async advanceToPhotos() {
     await this.advanceToStep('attributes');
     await this.advanceToStep('photos');
+  }
+
+  /** Opens the app as `user` and fills in the spot form up to Save. */
+  async fillSpotForm(user, { name = 'Sunset bench', photoCount = 0 } = {}) {
+    await this.open({ user });
+    await this.startSpot({ name });
+    await this.advanceToPhotos();
+    if (photoCount > 0) await this.pickPhotos(Array(photoCount).fill(await createPhotoFile()));
+  }
+
+  async expectSpotDetail(title: string) {
+    await expect(this.getButton(this.labels.spot.directions)).toBeVisible();
+    await expect(this.getByRole('heading', title)).toBeVisible();
+  }
+
+  async fetchOwnSpots(user) {
+    return (await this.backend.request(user).get('/me/spots').expect(200)).body.items;
+  }
+
+  async fetchFavouriteIds(user) {
+    const { body } = await this.backend.request(user).get('/favourites').expect(200);
+    return body.items.map(({ spotId }) => spotId);
+  }
+
+  /** Presses a button that shares a file, which the preview downloads, and returns its text. */
+  async readSharedFile(buttonName: string) {
+    const download = this.page.waitForEvent('download');
+    await this.pressButton(buttonName);
+    return readFile(await (await download).path(), 'utf8');
   }
 
   async requestCode(email: string) {

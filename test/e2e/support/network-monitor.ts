@@ -58,6 +58,17 @@ export class NetworkMonitor {
     return this.requests.filter((request) => matchesRequest(request, matcher));
   }
 
+  /** The centre of the area that the map last asked for. */
+  getLastQueriedCenter() {
+    const request = this.listRequests(MAP_REQUEST).at(-1);
+    if (!request) return undefined;
+    const [west, south, east, north] = new URL(request.url()).searchParams
+      .get('bbox')
+      .split(',')
+      .map(Number);
+    return { lat: (south + north) / 2, lng: (west + east) / 2 };
+  }
+
   async setOffline(isOffline: boolean) {
     this.allowFailedRequests();
     await this.page.context().setOffline(isOffline);

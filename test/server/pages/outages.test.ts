@@ -1,4 +1,4 @@
-import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, onTestFinished, test } from 'vitest';
 
 import { prepareBackend } from '../../support/backend.ts';
 import { createOwnedSpot, generateEmail } from '../../support/factories.ts';

@@ -1,12 +1,11 @@
 import { LIMITS, type PhotoSize } from '@gingham/contract';
 import pLimit from 'p-limit';
-import sharp, { type Metadata, type ResizeOptions } from 'sharp';
+import sharp, { type ResizeOptions } from 'sharp';
 
 import { ApiError } from '../http/api-error.ts';
+import { assertBoundedMemory } from './assert-bounded-memory.ts';
 
 const MAX_INPUT_PIXELS = 50_000_000;
-const MAX_INPUT_EDGE_PX = 16_384;
-const MAX_PROGRESSIVE_BUFFER_BYTES = 300_000_000;
 const THUMBNAIL_LONG_EDGE_PX = 400;
 const JPEG_OPTIONS = { quality: LIMITS.photoJpegQuality * 100 };
 
@@ -29,25 +28,6 @@ export interface EncodedPhoto {
 
 function fitLongEdge(edgePx: number): ResizeOptions {
   return { width: edgePx, height: edgePx, fit: 'inside', withoutEnlargement: true };
-}
-
-/** The pixel count alone does not bound memory: a 5,000,000 by 10 px PNG takes over 3 GB. */
-function assertBoundedMemory({
-  width,
-  height,
-  channels,
-  depth,
-  format,
-  isProgressive,
-}: Metadata): void {
-  if (Math.max(width, height) > MAX_INPUT_EDGE_PX) {
-    throw new RangeError(`An edge of the image exceeds ${MAX_INPUT_EDGE_PX} px`);
-  }
-  // A progressive image is buffered whole; a JPEG as 16-bit coefficients.
-  const bytesPerSample = format === 'jpeg' || depth === 'ushort' ? 2 : 1;
-  if (isProgressive && width * height * channels * bytesPerSample > MAX_PROGRESSIVE_BUFFER_BYTES) {
-    throw new RangeError(`Decoding needs more than ${MAX_PROGRESSIVE_BUFFER_BYTES} bytes`);
-  }
 }
 
 async function transcodeImage(filePath: string): Promise<EncodedPhoto> {

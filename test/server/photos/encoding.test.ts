@@ -4,6 +4,7 @@ import { LIMITS } from '@gingham/contract';
 import sharp from 'sharp';
 import { afterAll, describe, expect, test } from 'vitest';
 
+import { assertBoundedMemory } from '../../../server/src/photos/assert-bounded-memory.ts';
 import { startBackend } from '../../support/backend.ts';
 import { createImage, createSpot, createUser } from '../../support/factories.ts';
 import { listMediaFiles, SMALL_JPEG, uploadPhoto } from '../../support/uploads.ts';
@@ -122,12 +123,6 @@ test.each(
     'a truncated PNG': async () => truncateFile(await createLargeImage().png().toBuffer()),
     'a truncated WebP': async () => truncateFile(await createLargeImage().webp().toBuffer()),
     'a PNG wider than 16,384 px': () => createImage({ width: 16_385, height: 1 }).png().toBuffer(),
-    'a progressive JPEG that needs 400 MB to decode': () =>
-      createImage({ width: 10_000, height: 5000 })
-        .pipelineColourspace('cmyk')
-        .toColourspace('cmyk')
-        .jpeg({ progressive: true })
-        .toBuffer(),
     'a JPEG of over 50 megapixels': () =>
       createImage({ width: 10_000, height: 5001 }).jpeg({ optimiseCoding: false }).toBuffer(),
   }),
@@ -136,4 +131,26 @@ test.each(
 
   expect(response.body).toMatchObject({ statusCode: 415, code: 'unsupported_image' });
   expect(await listMediaFiles(backend, 'uploads')).toEqual([]);
+});
+
+describe('at 50 megapixels', () => {
+  /** Encoding at that size would be slow, so this scales the metadata of a small image. */
+  async function checkMemory(image) {
+    const metadata = await sharp(await image.toBuffer()).metadata();
+    assertBoundedMemory({ ...metadata, width: 10_000, height: 5000 });
+  }
+
+  test('a progressive RGB JPEG is within the memory limit', async () => {
+    await expect(checkMemory(createImage().jpeg({ progressive: true }))).resolves.toBeUndefined();
+  });
+
+  test.each([
+    ['a progressive CMYK JPEG', createImage().toColourspace('cmyk').jpeg({ progressive: true })],
+    [
+      'an interlaced 16-bit RGBA PNG',
+      createImage().ensureAlpha().toColourspace('rgb16').png({ progressive: true }),
+    ],
+  ])('%s exceeds the memory limit', async (_description, image) => {
+    await expect(checkMemory(image)).rejects.toThrow('Decoding needs more than');
+  });
 });

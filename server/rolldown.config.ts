@@ -1,11 +1,15 @@
 import { defineConfig } from 'rolldown';
 
+import packageJson from './package.json' with { type: 'json' };
+
+const dependencyNames = Object.keys(packageJson.dependencies);
+
 export default defineConfig({
   input: { main: 'src/main.ts', cli: 'src/cli.ts' },
   platform: 'node',
   tsconfig: 'tsconfig.json',
-  // Packages stay in node_modules, except the contract: it is TypeScript source, so it is inlined.
-  external: (id, _importer, isResolved) =>
-    !isResolved && !id.startsWith('.') && !id.startsWith('@gingham/') && !id.startsWith('@oxc-'),
+  // Dependencies stay in node_modules. What the server imports from its devDependencies is inlined:
+  // the contract, which is TypeScript source, and the few icons that it uses.
+  external: (id) => dependencyNames.some((name) => id === name || id.startsWith(`${name}/`)),
   output: { dir: 'dist', cleanDir: true, sourcemap: true },
 });

@@ -5,6 +5,7 @@ module.exports = {
   slug: 'gingham-preview',
   version,
   platforms: ['web'],
+  userInterfaceStyle: 'automatic',
   web: { favicon: '../../assets/favicon.png' },
   extra: {
     apiUrl: process.env.API_URL ?? 'http://localhost:3000',

@@ -11,7 +11,7 @@ interface FormIntroProps {
 export function FormIntro({ title, message }: FormIntroProps): ReactNode {
   return (
     <View className="gap-1">
-      <Text role="heading" variant="heading">
+      <Text headingLevel={1} variant="heading">
         {title}
       </Text>
       <Text className="text-muted">{message}</Text>

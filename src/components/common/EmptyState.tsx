@@ -27,7 +27,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
           <Icon name={icon} size={30} color="primary" />
         </View>
       </View>
-      <Text role="heading" variant="subheading" className="text-center">
+      <Text headingLevel={1} variant="subheading" className="text-center">
         {title}
       </Text>
       {message !== undefined && <Text className="text-center text-muted">{message}</Text>}

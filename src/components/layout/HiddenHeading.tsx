@@ -9,7 +9,7 @@ interface HiddenHeadingProps {
 /** Names a screen that has no visible title for screen readers. */
 export function HiddenHeading({ title }: HiddenHeadingProps): ReactNode {
   return (
-    <Text role="heading" className="absolute h-px w-px overflow-hidden">
+    <Text headingLevel={1} className="absolute h-px w-px overflow-hidden">
       {title}
     </Text>
   );

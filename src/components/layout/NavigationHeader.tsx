@@ -17,7 +17,7 @@ export function NavigationHeader({ title }: NavigationHeaderProps): ReactNode {
     <View className="flex-row items-center gap-3 px-4 py-2">
       <IconButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />
 
-      <Text role="heading" variant="subheading" className="flex-1">
+      <Text headingLevel={1} variant="subheading" className="flex-1">
         {title}
       </Text>
     </View>

@@ -12,7 +12,7 @@ interface TabHeaderProps {
 export function TabHeader({ title, children }: TabHeaderProps): ReactNode {
   return (
     <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
-      <Text role="heading" variant="title" className="max-w-full">
+      <Text headingLevel={1} variant="title" className="max-w-full">
         {title}
       </Text>
       <View className="max-w-full flex-row flex-wrap items-center gap-x-3">{children}</View>

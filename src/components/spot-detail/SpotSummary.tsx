@@ -30,7 +30,7 @@ export function SpotSummary({ spot }: SpotSummaryProps): ReactNode {
         />
         {distance !== null && <Text variant="caption">{t('spot.distance', { distance })}</Text>}
       </View>
-      <Text role="heading" variant="heading">
+      <Text headingLevel={1} variant="heading">
         {getSpotTitle(spot, t)}
       </Text>
       {spot.description !== null && <Text selectable>{spot.description}</Text>}

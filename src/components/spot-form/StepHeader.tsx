@@ -24,7 +24,7 @@ export function StepHeader({ step, onClose }: StepHeaderProps): ReactNode {
     <View className="gap-3 px-4 pb-3 pt-2">
       <View className="flex-row items-center gap-2">
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-        <Text role="heading" variant="row" className="flex-1 text-center font-extrabold">
+        <Text headingLevel={1} variant="row" className="flex-1 text-center font-extrabold">
           {title}
         </Text>
         <View

@@ -12,7 +12,7 @@ interface SectionProps {
 export function Section({ title, footnote, children }: SectionProps): ReactNode {
   return (
     <View className="gap-2">
-      <Text role="heading" variant="section">
+      <Text headingLevel={2} variant="section">
         {title}
       </Text>
       {children}

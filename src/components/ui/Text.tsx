@@ -23,11 +23,16 @@ const textStyles = cva('text-foreground', {
   defaultVariants: { variant: 'body' },
 });
 
-export interface TextProps extends NativeTextProps, VariantProps<typeof textStyles> {}
+export interface TextProps extends NativeTextProps, VariantProps<typeof textStyles> {
+  /** Makes the text a heading, to which screen readers can jump. */
+  headingLevel?: 1 | 2;
+}
 
-export function Text({ variant, className, ...props }: TextProps): ReactNode {
+export function Text({ variant, headingLevel, className, ...props }: TextProps): ReactNode {
   return (
     <NativeText
+      role={headingLevel && 'heading'}
+      aria-level={headingLevel}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={mergeClasses(textStyles({ variant }), className)}
       {...props}

@@ -12,7 +12,7 @@ function getPhotoFile(photoId: string): File {
   return new File(getPhotoDirectory(), `${photoId}.jpg`);
 }
 
-export const photoFileStore: PhotoFileStore & { deleteTemporaryFile(uri: string): void } = {
+export const photoFileStore: PhotoFileStore = {
   async savePhoto(photoId, temporaryUri) {
     getPhotoDirectory().create({ idempotent: true });
     await new File(temporaryUri).move(getPhotoFile(photoId));

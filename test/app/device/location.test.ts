@@ -68,6 +68,17 @@ describe('"locate me"', () => {
     expect(await locateDevice()).toEqual(POSITION);
   });
 
+  test('for a pin replaces the stored position with a new fix', async () => {
+    useLocationStore.setState({ position: STALE_POSITION });
+    expect(await locateDevice({ needsFreshFix: true })).toEqual(POSITION);
+  });
+
+  test('for a pin falls back to the stored position without a new fix', async () => {
+    useLocationStore.setState({ position: STALE_POSITION });
+    location.getCurrentPositionAsync.mockRejectedValueOnce(new Error('Location is unavailable'));
+    expect(await locateDevice({ needsFreshFix: true })).toEqual(STALE_POSITION);
+  });
+
   test('explains a request that ends without a fix', async () => {
     location.getCurrentPositionAsync.mockRejectedValueOnce(new Error('Location is unavailable'));
     expect(await locateDevice()).toBeNull();

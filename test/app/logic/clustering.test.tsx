@@ -14,9 +14,9 @@ const zoomArbitrary = fc
   .integer({ min: ZOOM.min * 10, max: ZOOM.max * 10 })
   .map((tenths) => tenths / 10);
 
-/** Up to 300 spots, over an area from the whole world down to a few metres. */
+/** Up to 300 spots, over an area from the whole world down to a few metres. Too slow to shrink. */
 const spotsArbitrary = fc
-  .tuple(fc.array(coordinatesArbitrary, { maxLength: 300, size: 'max' }), fc.nat(22))
+  .tuple(fc.noShrink(fc.array(coordinatesArbitrary, { maxLength: 300, size: 'max' })), fc.nat(22))
   .map(([points, exponent]) =>
     points.map(({ lat, lng }) => buildSpot({ lat: lat / 2 ** exponent, lng: lng / 2 ** exponent })),
   );

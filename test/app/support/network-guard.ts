@@ -1,10 +1,8 @@
-const refuseRequest = jest.fn(() => {
-  throw new Error('Network access is disabled in Jest; use stubApi');
-});
+// No request leaves the process, and an attempt fails the test. Use stubApi to answer requests.
+const openConnection = jest.fn(() => new Promise(() => {}));
 
 for (const name of ['fetch', 'XMLHttpRequest', 'WebSocket']) {
-  Object.defineProperty(globalThis, name, { value: refuseRequest, configurable: true });
+  Object.defineProperty(globalThis, name, { value: openConnection, configurable: true });
 }
 
-// A library may catch the error, so an attempt also fails the test.
-afterEach(() => expect(refuseRequest).not.toHaveBeenCalled());
+afterEach(() => expect(openConnection).not.toHaveBeenCalled());

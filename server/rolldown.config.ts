@@ -11,5 +11,7 @@ export default defineConfig({
   // Dependencies stay in node_modules. What the server imports from its devDependencies is inlined:
   // the contract, which is TypeScript source, and the few icons that it uses.
   external: (id) => dependencyNames.some((name) => id === name || id.startsWith(`${name}/`)),
+  // The icon set's CommonJS build cannot be tree-shaken.
+  resolve: { mainFields: ['module', 'main'] },
   output: { dir: 'dist', cleanDir: true, sourcemap: true },
 });

@@ -18,8 +18,11 @@ module.exports = {
   content: [path.join(__dirname, '{app,src}/**/*.{ts,tsx}')],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  // Each weight is a font file of its own, so `font-bold` selects a family.
-  corePlugins: { fontWeight: false },
+  corePlugins: {
+    preflight: false,
+    // Each weight is a font file of its own, so `font-bold` selects a family.
+    fontWeight: false,
+  },
   theme: {
     colors: {
       transparent: 'transparent',

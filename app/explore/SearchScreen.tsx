@@ -1,4 +1,4 @@
-import { LIMITS, type Place } from '@gingham/contract';
+import { LIMITS, OSM_CREDIT, type Place } from '@gingham/contract';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,10 +8,13 @@ import { PlaceRow } from '@/components/explore/PlaceRow';
 import { SearchField } from '@/components/explore/SearchField';
 import { HiddenHeading } from '@/components/layout/HiddenHeading';
 import { Screen } from '@/components/layout/Screen';
+import { Text } from '@/components/ui/Text';
 import { ZOOM } from '@/constants/map';
 import { usePlaces } from '@/hooks/usePlaces';
 import { requestCameraMove } from '@/stores/explore.store';
 import type { RootScreenProps } from '@/types/navigation.types';
+
+const PLACE_CREDITS = `GeoNames, CC BY 4.0\n${OSM_CREDIT}`;
 
 export function SearchScreen({ navigation }: RootScreenProps<'Search'>): ReactNode {
   const { t } = useTranslation();
@@ -45,7 +48,11 @@ export function SearchScreen({ navigation }: RootScreenProps<'Search'>): ReactNo
           icon="search-outline"
           title={t('search.prompt')}
           message={t('search.promptHint', { min: LIMITS.placeQueryMinLength })}
-        />
+        >
+          <Text variant="caption" className="text-center">
+            {PLACE_CREDITS}
+          </Text>
+        </EmptyState>
       )}
     </Screen>
   );

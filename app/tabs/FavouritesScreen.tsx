@@ -1,15 +1,21 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { SignInPrompt } from '@/components/account/SignInPrompt';
+import { SignedOutTab } from '@/components/account/SignedOutTab';
 import { FavouriteList } from '@/components/favourites/FavouriteList';
 import { Screen } from '@/components/layout/Screen';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 
 export function FavouritesScreen(): ReactNode {
+  const { t } = useTranslation();
   const user = useCurrentUser();
   return (
     <Screen>
-      {user ? <FavouriteList /> : <SignInPrompt icon="heart-outline" feature="favourites" />}
+      {user ? (
+        <FavouriteList />
+      ) : (
+        <SignedOutTab title={t('tabs.Favourites')} icon="heart-outline" feature="favourites" />
+      )}
     </Screen>
   );
 }

@@ -1,15 +1,21 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { SignInPrompt } from '@/components/account/SignInPrompt';
+import { SignedOutTab } from '@/components/account/SignedOutTab';
 import { Screen } from '@/components/layout/Screen';
 import { OwnSpotList } from '@/components/spot/OwnSpotList';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 
 export function MySpotsScreen(): ReactNode {
+  const { t } = useTranslation();
   const user = useCurrentUser();
   return (
     <Screen>
-      {user ? <OwnSpotList /> : <SignInPrompt icon="location-outline" feature="mySpots" />}
+      {user ? (
+        <OwnSpotList />
+      ) : (
+        <SignedOutTab title={t('mySpots.title')} icon="location-outline" feature="mySpots" />
+      )}
     </Screen>
   );
 }

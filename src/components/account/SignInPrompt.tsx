@@ -8,7 +8,7 @@ import { requireSignIn } from '@/services/session.service';
 import { useSessionStore } from '@/stores/session.store';
 import type { IconName } from '@/types/icon.types';
 
-interface SignInPromptProps {
+export interface SignInPromptProps {
   icon: IconName;
   feature: 'favourites' | 'mySpots' | 'account';
 }

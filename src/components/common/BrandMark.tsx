@@ -13,7 +13,7 @@ export function BrandMark(): ReactNode {
   const { t } = useTranslation();
   return (
     <View className="items-center gap-2">
-      <Image source={logo} alt="" style={{ width: LOGO_SIZE, height: LOGO_SIZE }} />
+      <Image source={logo} accessibilityLabel="" style={{ width: LOGO_SIZE, height: LOGO_SIZE }} />
       <Text variant="title">{t('common.appName')}</Text>
     </View>
   );

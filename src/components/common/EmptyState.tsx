@@ -27,7 +27,11 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
           <Icon name={icon} size={30} color="primary" />
         </View>
       </View>
-      <Text headingLevel={1} variant="subheading" className="text-center">
+      <Text
+        headingLevel={1}
+        variant="subheading"
+        className="w-[15rem] max-w-full self-center text-center"
+      >
         {title}
       </Text>
       {message !== undefined && <Text className="text-center text-muted">{message}</Text>}

@@ -18,7 +18,7 @@ export function EmptyMapCard(): ReactNode {
   const cause = isFiltered ? 'noMatches' : 'noSpots';
 
   return (
-    <View className="shrink rounded-lg bg-card" style={FLOATING_SHADOW}>
+    <View className="shrink rounded-lg border border-line bg-card" style={FLOATING_SHADOW}>
       <ScrollView contentContainerClassName="gap-3 p-4">
         <View className="flex-row items-center gap-3">
           <IconTile icon={isFiltered ? 'options-outline' : 'trail-sign-outline'} size={48} />

@@ -25,7 +25,10 @@ export function DialogCard({ dialog }: DialogCardProps): ReactNode {
         onOpenChange={() => onClose(null)}
         className="flex-1 justify-center bg-scrim px-6 py-14"
       >
-        <AlertDialog.Content className="w-full max-w-[400px] shrink self-center rounded-xl border border-line bg-background">
+        <AlertDialog.Content
+          aria-modal
+          className="w-full max-w-[400px] shrink self-center rounded-xl border border-line bg-background"
+        >
           <ScrollView contentContainerClassName="gap-2.5 p-5 pb-3">
             <View ref={textRef} accessible className="gap-1.5 pb-2.5 pt-1">
               <AlertDialog.Title asChild>

@@ -76,7 +76,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         onPress={openAddForm}
         isFloating
         containerClassName="absolute top-0 self-center"
-        className="h-14 w-14 items-center justify-center rounded-full bg-primary"
+        className="h-14 w-14 items-center justify-center rounded-full border-primary bg-primary"
       >
         <Icon name="add" size={30} color="on-primary" />
       </Touchable>

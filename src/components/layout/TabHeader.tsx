@@ -11,7 +11,7 @@ interface TabHeaderProps {
 
 export function TabHeader({ title, children }: TabHeaderProps): ReactNode {
   return (
-    <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
+    <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3">
       <Text headingLevel={1} variant="title" className="max-w-full">
         {title}
       </Text>

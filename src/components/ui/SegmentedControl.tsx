@@ -6,6 +6,13 @@ import { mergeClasses } from '@/utils/class-names';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** Slightly less than an equal share, so that rounding cannot wrap the last segment. */
+const MIN_WIDTH_BY_OPTION_COUNT: Record<number, string> = {
+  2: 'min-w-[49%]',
+  3: 'min-w-[30%]',
+  4: 'min-w-[24%]',
+};
+
 interface SegmentedControlProps<Value> {
   label: string;
   options: readonly Value[];
@@ -34,7 +41,10 @@ export function SegmentedControl<Value>({
           role="radio"
           aria-checked={option === value}
           onPress={() => onChange(option)}
-          containerClassName="min-w-[22%] max-w-full grow p-0.5"
+          containerClassName={mergeClasses(
+            'max-w-full grow p-0.5',
+            MIN_WIDTH_BY_OPTION_COUNT[options.length],
+          )}
           className={mergeClasses(
             'min-h-10 justify-center rounded-md border px-2 py-1',
             option === value ? 'border-line bg-card' : 'border-transparent',

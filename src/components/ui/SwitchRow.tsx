@@ -39,7 +39,7 @@ export function SwitchRow({
       aria-checked={isOn}
       disabled={isDisabled}
       onPress={() => onChange(!isOn)}
-      className="min-h-11 flex-row items-center gap-3"
+      className="min-h-11 flex-row items-center gap-3 py-1"
     >
       {icon && <IconTile icon={icon} />}
       <View className="flex-1">

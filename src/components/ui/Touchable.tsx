@@ -50,7 +50,12 @@ export function Touchable({
     >
       <Animated.View style={[{ flexGrow: 1 }, animatedStyle]}>
         <View
-          className={mergeClasses('grow', props.disabled && 'opacity-50', className)}
+          className={mergeClasses(
+            'grow',
+            isFloating && 'border border-line',
+            props.disabled && 'opacity-50',
+            className,
+          )}
           style={isFloating ? FLOATING_SHADOW : undefined}
         >
           {children}

@@ -28,11 +28,14 @@ export class AuthGuard implements CanActivate {
 
     const user = request.authentication?.user;
     if (!user) throw new ApiError('unauthenticated');
-    if (accessLevel === 'moderator' && user.role !== 'moderator') throw new ApiError('forbidden');
-    if (accessLevel === 'anyUser' || READ_METHODS.has(request.method)) return true;
 
-    if (user.suspendedAt) throw new ApiError('account_suspended');
-    await this.rateLimits.consumePoints({ rule: 'writesPerUser', subject: [user.id] });
+    const isRestrictedWrite = accessLevel !== 'anyUser' && !READ_METHODS.has(request.method);
+    if (isRestrictedWrite && user.suspendedAt) throw new ApiError('account_suspended');
+    if (accessLevel === 'moderator' && user.role !== 'moderator') throw new ApiError('forbidden');
+
+    if (isRestrictedWrite) {
+      await this.rateLimits.consumePoints({ rule: 'writesPerUser', subject: [user.id] });
+    }
     return true;
   }
 }

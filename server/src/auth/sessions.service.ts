@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, gt, lt, lte, sql } from 'drizzle-orm';
 
+import { getEffectiveRole } from '../accounts/effective-role.ts';
 import { Database } from '../database/database.ts';
 import { type SessionRow, sessions, type SignInMethod } from '../database/schema/auth.ts';
 import { users } from '../database/schema/users.ts';
@@ -44,14 +45,17 @@ export class SessionsService {
 
   async authenticateToken(token: string): Promise<Authentication | undefined> {
     const tokenHash = hashToken(token);
-    const [authentication] = await this.authenticationQuery.execute({ tokenHash });
-    if (authentication?.needsRenewal) {
+    const [row] = await this.authenticationQuery.execute({ tokenHash });
+    if (!row) return undefined;
+
+    const { user, session, needsRenewal } = row;
+    if (needsRenewal) {
       await this.database
         .update(sessions)
         .set({ lastUsedAt: sql`now()` })
         .where(eq(sessions.tokenHash, tokenHash));
     }
-    return authentication;
+    return { user: { ...user, role: getEffectiveRole(user) }, session };
   }
 
   async deleteSession({ tokenHash }: SessionRow): Promise<void> {

@@ -14,6 +14,7 @@ import { startBackend } from '../../support/backend.ts';
 import {
   createModerator,
   createOwnedSpot,
+  createPhoto,
   createReports,
   type TestUser,
 } from '../../support/factories.ts';
@@ -34,8 +35,8 @@ function suspendUser(userId = owner.id) {
   return backend.request(moderator).put(`/moderation/suspensions/${userId}`);
 }
 
-function liftSuspension() {
-  return backend.request(moderator).delete(`/moderation/suspensions/${owner.id}`);
+function liftSuspension(userId = owner.id) {
+  return backend.request(moderator).delete(`/moderation/suspensions/${userId}`);
 }
 
 describe('a suspension', () => {
@@ -83,6 +84,51 @@ describe('a suspension', () => {
 
   test('of an unknown account gets 404', async () => {
     expectApiError(await suspendUser(randomUUID()), 404, 'not_found');
+  });
+});
+
+describe('a suspended moderator', () => {
+  let suspendedModerator: TestUser;
+
+  beforeEach(async () => {
+    suspendedModerator = await createModerator(backend);
+    await suspendUser(suspendedModerator.id).expect(204);
+  });
+
+  test('cannot read the queue', async () => {
+    const response = await backend.request(suspendedModerator).get('/moderation/queue');
+
+    expectApiError(response, 403, 'forbidden');
+  });
+
+  test('cannot read a hidden spot, its page or its photo', async () => {
+    const photo = await createPhoto(backend, owner, spot);
+    await reviewSpot(backend, moderator, spot, 'hide');
+
+    for (const url of [`/spots/${spot.id}`, `/s/${spot.id}`, `/photos/${photo.id}`]) {
+      await backend.request(suspendedModerator).get(url).expect(404);
+    }
+  });
+
+  test('cannot read the reports on an active spot', async () => {
+    await createReports(backend, spot, 1);
+
+    expect(await getSpot(backend, suspendedModerator, spot)).toMatchObject({
+      openReportCount: null,
+      reportReasons: null,
+    });
+  });
+
+  test('signs in with the role of a user', async () => {
+    const { user } = await createSignInClient(backend).signInWithCode(suspendedModerator.email);
+
+    expect(user.role).toBe('user');
+  });
+
+  test('reads the queue again once the suspension is lifted', async () => {
+    await liftSuspension(suspendedModerator.id).expect(204);
+
+    await backend.request(suspendedModerator).get('/moderation/queue').expect(200);
   });
 });
 

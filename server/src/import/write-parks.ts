@@ -2,7 +2,7 @@ import { inArray, type SQL, sql } from 'drizzle-orm';
 
 import type { Database, Transaction } from '../database/database.ts';
 import { placeKeys, places } from '../database/schema/places.ts';
-import { foldWords, getWeightsByKey } from '../places/search-keys.ts';
+import { foldWords, listSearchKeys } from '../places/search-keys.ts';
 import type { Change } from './plan.ts';
 
 /** In search, a park ranks like a town of this population. */
@@ -40,7 +40,12 @@ async function insertParks(transaction: Transaction, isInBatch: SQL): Promise<vo
     RETURNING id, name`);
   const keyRows = parks.flatMap(({ id, name }) => {
     const names = { name, aliases: listNameSuffixes(name), population: PARK_RANKING_POPULATION };
-    return Array.from(getWeightsByKey(names), ([key, weight]) => ({ key, place_id: id, weight }));
+    return listSearchKeys(names).map(({ key, weight, isAlias }) => ({
+      key,
+      place_id: id,
+      weight,
+      is_alias: isAlias,
+    }));
   });
   await transaction.execute(sql`
     INSERT INTO place_keys

@@ -3,7 +3,7 @@ import type { Pool } from 'pg';
 import { ADVISORY_LOCKS } from '../database/advisory-locks.ts';
 import { type CopyRow, copyRows } from '../database/copy-rows.ts';
 import { readTowns } from './read-towns.ts';
-import { getWeightsByKey } from './search-keys.ts';
+import { listSearchKeys } from './search-keys.ts';
 
 async function* generatePlaceRows(): AsyncGenerator<CopyRow[]> {
   for await (const { id, name, lat, lng, regionCode, population } of readTowns()) {
@@ -13,7 +13,7 @@ async function* generatePlaceRows(): AsyncGenerator<CopyRow[]> {
 
 async function* generateKeyRows(): AsyncGenerator<CopyRow[]> {
   for await (const town of readTowns()) {
-    yield Array.from(getWeightsByKey(town), ([key, weight]) => [key, town.id, weight]);
+    yield listSearchKeys(town).map(({ key, weight, isAlias }) => [key, town.id, weight, isAlias]);
   }
 }
 
@@ -31,7 +31,7 @@ export async function loadGazetteer(pool: Pool): Promise<void> {
       'places (id, kind, name, lat, lng, region_code, population)',
       generatePlaceRows(),
     );
-    await copyRows(client, 'place_keys (key, place_id, weight)', generateKeyRows());
+    await copyRows(client, 'place_keys (key, place_id, weight, is_alias)', generateKeyRows());
     await client.query('COMMIT');
     // Index-only scans need the visibility map that VACUUM writes.
     await client.query('VACUUM ANALYZE places, place_keys');

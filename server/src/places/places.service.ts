@@ -14,12 +14,24 @@ interface PlaceMatch extends Pick<Place, 'name' | 'kind' | 'lat' | 'lng'> {
 
 const EXACT_MATCH_FACTOR = 10;
 
+// An alias ranks normally once it is nearly complete, as "münch" for Munich. Before that it ranks
+// below every other match: "san fran" must not favour Quito, alias San Francisco de Quito.
+const MAX_MISSING_ALIAS_CHARACTERS = 4;
+const INCOMPLETE_ALIAS_FACTOR = 1e-9;
+
+const MATCH_FACTOR = `CASE
+  WHEN key = $1 THEN ${EXACT_MATCH_FACTOR}
+  WHEN is_alias AND octet_length(key) > octet_length($1) + ${MAX_MISSING_ALIAS_CHARACTERS}
+    THEN ${INCOMPLETE_ALIAS_FACTOR}::float8
+  ELSE 1
+END`;
+
 const MATCH_COLUMNS = 'id, name, kind, lat, lng, region_code AS "regionCode", locality';
 
 // The pattern operators compare bytes, as the index does. "~" sorts after every key character.
 const PREFIX_QUERY = `
   SELECT ${MATCH_COLUMNS}, score FROM (
-    SELECT place_id, max(weight::float8 * CASE key WHEN $1 THEN ${EXACT_MATCH_FACTOR} ELSE 1 END) AS score
+    SELECT place_id, max(weight::float8 * ${MATCH_FACTOR}) AS score
     FROM place_keys WHERE key ~>=~ $1 AND key ~<=~ $2
     GROUP BY place_id ORDER BY score DESC, place_id LIMIT ${LIMITS.placesPerQuery}
   ) best JOIN places ON id = place_id`;

@@ -41,16 +41,22 @@ interface PlaceNames {
   population: number;
 }
 
-/** Maps each search key of a place to its ranking weight. */
-export function getWeightsByKey({ name, aliases, population }: PlaceNames): Map<string, number> {
-  const aliasWeight = population + 1;
-  const weightsByKey = new Map(
-    aliases.map((alias) => [toSearchKey(foldWords(alias)), aliasWeight]),
-  );
+interface SearchKey {
+  key: string;
+  weight: number;
+  isAlias: boolean;
+}
+
+export function listSearchKeys({ name, aliases, population }: PlaceNames): SearchKey[] {
   const nameWords = foldWords(name);
-  weightsByKey.set(toSearchKey(nameWords), aliasWeight * MAIN_NAME_FACTOR);
   // The literal spelling matches a query that ends inside a replaced word: "sank".
-  weightsByKey.set(nameWords.join(''), aliasWeight * MAIN_NAME_FACTOR);
-  weightsByKey.delete('');
-  return weightsByKey;
+  const nameKeys = [toSearchKey(nameWords), nameWords.join('')];
+  const aliasKeys = aliases.map((alias) => toSearchKey(foldWords(alias)));
+
+  return [...new Set([...nameKeys, ...aliasKeys])]
+    .filter((key) => key !== '')
+    .map((key) => {
+      const isAlias = !nameKeys.includes(key);
+      return { key, weight: (population + 1) * (isAlias ? 1 : MAIN_NAME_FACTOR), isAlias };
+    });
 }

@@ -85,6 +85,9 @@ describe('GET /places', () => {
     ['york', 'York'],
     ['bath', 'Bath'],
     ['wien', 'Vienna'],
+    ['münch', 'Munich'],
+    ['warsz', 'Warsaw'],
+    ['colonia agrip', 'Köln'],
     ['München, Bayern', 'Munich'],
   ])('answers "%s" with %s first', async (query, expectedName) => {
     expect((await findPlaces(query))[0].name).toBe(expectedName);
@@ -105,6 +108,15 @@ describe('GET /places', () => {
   ])('answers "%s" with the namesake in %s first', async (query, expectedRegion) => {
     expect((await findPlaces(query))[0].region).toBe(expectedRegion);
   });
+
+  it.each(['san fran', 'san francisco'])(
+    'ranks places named "%s" above cities with such an alias',
+    async (query) => {
+      const names = (await findPlaces(query)).map(({ name }) => name);
+
+      expect(names).toEqual(Array(LIMITS.placesPerQuery).fill(expect.stringMatching(/^San Fran/)));
+    },
+  );
 
   it('returns at most ten places, each once', async () => {
     const results = await findPlaces('san j');

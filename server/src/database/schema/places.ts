@@ -2,6 +2,7 @@ import { PLACE_KINDS } from '@gingham/contract';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
+  boolean,
   doublePrecision,
   index,
   integer,
@@ -52,9 +53,15 @@ export const placeKeys = pgTable(
     // A foreign key would run a trigger for each of the gazetteer's 700,000 rows.
     placeId: integer().notNull(),
     weight: integer().notNull(),
+    isAlias: boolean().notNull().default(false),
   },
   (table) => [
-    index('place_keys_by_key').on(table.key.op('text_pattern_ops'), table.placeId, table.weight),
+    index('place_keys_by_key').on(
+      table.key.op('text_pattern_ops'),
+      table.placeId,
+      table.weight,
+      table.isAlias,
+    ),
     index('place_keys_by_place').on(table.placeId),
   ],
 );

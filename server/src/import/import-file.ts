@@ -42,6 +42,9 @@ interface Batch {
 /** A running server keeps the query plans that it made for an empty table until it is analysed. */
 const ANALYZE_AFTER_BATCH_INDEX = 10;
 
+/** Ends the session of a suspended or disconnected import, whose lock would block users' writes. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 5000;
+
 function listBatches(counts: OutcomeCounts): Batch[] {
   return CHANGES.flatMap((change) =>
     Array.from({ length: Math.ceil((counts[change] ?? 0) / BATCH_SIZE) }, (_, batchIndex) => ({
@@ -64,6 +67,7 @@ async function applyPlans(
   if (batchCount === 0) return;
 
   progress.startStep('Writing', batchCount);
+  await client.query(`SET idle_in_transaction_session_timeout = ${IDLE_TRANSACTION_TIMEOUT_MS}`);
   // A batch then releases the spot write lock without waiting for the disk. A crash can undo the
   // latest batches, as an earlier interruption would. The commit of the final ANALYZE flushes them.
   await client.query('SET synchronous_commit = off');

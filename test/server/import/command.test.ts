@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { ADVISORY_LOCKS } from '../../../server/src/database/advisory-locks.ts';
 import { BATCH_SIZE } from '../../../server/src/import/plan.ts';
@@ -132,6 +132,17 @@ describe('the import command', () => {
 
     expect((await exit).exitCode).toBe(0);
     expect(await fixture.listSpotsWithWrongNearBits()).toEqual([]);
+  });
+
+  it('lets a user add a spot although it is suspended in the middle of a batch', async () => {
+    const user = await createUser(fixture.backend);
+    const { child, resumeImport } = await pauseImportAfterFirstBatch();
+    onTestFinished(() => void child.kill('SIGKILL'));
+
+    child.kill('SIGSTOP');
+    resumeImport();
+
+    expect(await createSpot(fixture.backend, user)).toMatchObject({ status: 'active' });
   });
 
   it('adds each spot once when two imports run concurrently', async () => {

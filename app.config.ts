@@ -25,7 +25,7 @@ const coordinatesSchema = z
 const releaseSettingsSchema = z.object({
   APP_VARIANT: z.literal('release', 'must be release or development').default('release'),
   API_URL: z.string().pipe(z.url({ protocol: /^https$/, error: 'must be an https:// URL' })),
-  CONTACT_EMAIL: z.email(),
+  CONTACT_EMAIL: z.email({ pattern: z.regexes.unicodeEmail }),
   DEFAULT_MAP_CENTER: coordinatesSchema,
   IOS_BUNDLE_ID: z.string().regex(/^[a-z\d-]+(\.[a-z\d-]+)+$/i, 'must be like com.example.gingham'),
   ANDROID_PACKAGE: z.string().regex(/^[a-z]\w*(\.[a-z]\w*)+$/i, 'must be like com.example.gingham'),

@@ -11,13 +11,26 @@ function normalizeIdentifier(text: string): string {
   return text.normalize('NFKC').replace(/\p{Cf}/gu, '');
 }
 
+// Zod's default pattern rejects "r&d" and non-ASCII domains, and its others accept "ada@example".
+/** An RFC 5322 dot-atom. A non-ASCII local part needs SMTPUTF8, which many mail servers lack. */
+const LOCAL_PART_PATTERN = /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*$/;
+const DOMAIN_PATTERN = /^([\p{L}\p{N}][\p{L}\p{M}\p{N}-]*\.)+\p{L}[\p{L}\p{M}\p{N}-]+$/u;
+
+function isEmailAddress(text: string): boolean {
+  const [localPart = '', domain = '', ...extraParts] = text.split('@');
+  return (
+    extraParts.length === 0 && LOCAL_PART_PATTERN.test(localPart) && DOMAIN_PATTERN.test(domain)
+  );
+}
+
+/** Checks the form only. The server converts a Punycode domain to Unicode. */
 export const emailSchema = z
   .string()
   .overwrite(normalizeIdentifier)
   .trim()
   .toLowerCase()
   .max(LIMITS.emailLength)
-  .pipe(z.email('must be an email address'));
+  .refine(isEmailAddress, 'must be an email address');
 
 /** Checks the form only. The server checks the numbering plan and converts to E.164. */
 export const phoneSchema = z

@@ -9,7 +9,15 @@ describe('email', () => {
     },
   );
 
-  test.each(['ada.l+picnic@mail.example.com', "o'neil@example.com"])('%s is kept', (email) => {
+  test.each([
+    'ada.l+picnic@mail.example.com',
+    "o'neil@example.com",
+    'r&d@example.com',
+    'ada=l/x@example.com',
+    'ada@münchen.example',
+    'ada@उदाहरण.example',
+    'ada@example.xn--zckzah',
+  ])('%s is kept', (email) => {
     expect(emailSchema.parse(email)).toBe(email);
   });
 
@@ -17,6 +25,13 @@ describe('email', () => {
     '',
     'ada',
     'ada@example',
+    'ada@example..com',
+    'ada@192.0.2.10',
+    'ada..l@example.com',
+    '.ada@example.com',
+    '<ada@example.com>',
+    'bob,ada@example.com',
+    'ada@example.com@example.org',
     'ada l@example.com',
     'ada@example.com,bob@example.com',
     'ada@example.com\r\nBcc: bob@example.com',

@@ -7,7 +7,7 @@ import { ApiError } from '../http/api-error.ts';
 import type { RequestOrigin } from '../http/request-origin.decorator.ts';
 import { MessagesService } from '../messaging/messages.service.ts';
 import { CodesService } from './codes.service.ts';
-import { parseAddress } from './parse-address.ts';
+import { parseAddress, parseEmailAddress } from './parse-address.ts';
 import { PasswordsService } from './passwords.service.ts';
 import { SessionsService } from './sessions.service.ts';
 
@@ -40,8 +40,10 @@ export class SignInService {
     { email, password }: Login,
     { network, language }: RequestOrigin,
   ): Promise<SignInResult> {
-    const user = await this.accounts.findUser({ kind: 'email', value: email });
-    const attempt = { email, password, passwordHash: user?.passwordHash ?? null, network };
+    const address = parseEmailAddress(email);
+    const user = await this.accounts.findUser(address);
+    const passwordHash = user?.passwordHash ?? null;
+    const attempt = { email: address.value, password, passwordHash, network };
     const isCorrect = await this.passwords.verifyPassword(attempt);
     if (!user || !isCorrect) throw new ApiError('invalid_credentials');
 

@@ -2,6 +2,7 @@ import { emailSchema, USER_ROLES, type UserRole } from '@gingham/contract';
 import { Argument, Command, InvalidArgumentError } from 'commander';
 import { eq } from 'drizzle-orm';
 
+import { parseEmailAddress } from '../auth/parse-address.ts';
 import { createDatabase } from '../database/database.ts';
 import { users } from '../database/schema/users.ts';
 import { runWithMigratedPool } from './run-with-pool.ts';
@@ -9,7 +10,7 @@ import { runWithMigratedPool } from './run-with-pool.ts';
 function parseEmail(value: string): string {
   const result = emailSchema.safeParse(value);
   if (!result.success) throw new InvalidArgumentError('Expected an email address.');
-  return result.data;
+  return parseEmailAddress(result.data).value;
 }
 
 export const setRoleCommand = new Command('set-role')

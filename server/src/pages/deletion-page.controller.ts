@@ -7,9 +7,9 @@ import { z } from 'zod';
 import { AccountDeletionService } from '../account-deletion/account-deletion.service.ts';
 import { AccountsService } from '../accounts/accounts.service.ts';
 import { CodesService } from '../auth/codes.service.ts';
+import { parseEmailAddress } from '../auth/parse-address.ts';
 import { Anonymous } from '../http/access.decorators.ts';
 import { Origin, type RequestOrigin } from '../http/request-origin.decorator.ts';
-import type { Address } from '../messaging/messages.service.ts';
 import { DeletionPageErrorFilter } from './deletion-page-error.filter.ts';
 import { createDeletionFormPage, createDeletionResultPage } from './deletion-pages.ts';
 import { HtmlPage } from './html-page.decorator.ts';
@@ -46,7 +46,7 @@ export class DeletionPageController {
     @Origin() origin: RequestOrigin,
     @Res() response: Response,
   ): Promise<void> {
-    const address: Address = { kind: 'email', value: email };
+    const address = parseEmailAddress(email);
     if (code === undefined) {
       // Every address gets a code, so only its owner learns whether it has an account.
       await this.codes.sendCode(address, 'deleteAccount', origin);

@@ -1,5 +1,6 @@
 import path from 'node:path';
 
+import { emailSchema } from '@gingham/contract';
 import { z } from 'zod';
 
 export const SETTINGS = Symbol('SETTINGS');
@@ -25,7 +26,7 @@ const settingsSchema = databaseSettingsSchema
     MEDIA_DIR: z.string().transform((directory) => path.resolve(directory)),
     PUBLIC_URL: httpUrlSchema.transform((url) => new URL(url).href.replace(/\/+$/, '')),
     AUTH_SECRET: z.string().min(32),
-    CONTACT_EMAIL: z.email(),
+    CONTACT_EMAIL: emailSchema,
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
     HOST: z.string().default('127.0.0.1'),
     TRUST_PROXY: z.coerce.number().int().min(0).optional(),

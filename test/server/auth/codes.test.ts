@@ -76,6 +76,27 @@ describe('signing in', () => {
     expect(response.body.user.email).toBe('grace@example.com');
   });
 
+  test.each(['r&d@example.com', 'ada@münchen.example'])('%s receives a code', async (email) => {
+    const { user } = await client.signInWithCode(email);
+
+    expect(user.email).toBe(email);
+  });
+
+  test('a domain in Punycode signs in to the account of its Unicode form', async () => {
+    const user = await createUser(backend, { email: 'grace@münchen.example' });
+    const code = await client.receiveCode(user.email);
+
+    const response = await client.verifyCode({ email: 'grace@xn--mnchen-3ya.example', code });
+
+    expect(response.body).toMatchObject({ user: { id: user.id } });
+  });
+
+  test('a domain that is invalid Punycode is refused by field', async () => {
+    const response = await client.requestCode({ email: 'ada@xn--0.example' });
+
+    expect(response.body.fields).toEqual({ email: 'has an invalid domain' });
+  });
+
   test('a code pasted with spaces works', async () => {
     const { email, code } = await createPendingCode();
 

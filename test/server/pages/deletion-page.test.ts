@@ -47,6 +47,13 @@ test('an address in capitals and a code with a space are accepted', async () => 
   }).expect(200, /Your account is deleted/);
 });
 
+test('an address that the browser converted to Punycode deletes its account', async () => {
+  const { email } = await createUser(backend, { email: 'ada@münchen.example' });
+  const code = await requestCode(email);
+
+  await submitForm({ email: 'ada@xn--mnchen-3ya.example', code }).expect(200, /account is deleted/);
+});
+
 test('a sign-in code does not delete the account', async () => {
   const user = await createUser(backend);
   await backend.request().post('/auth/code/request').send({ email: user.email });

@@ -24,5 +24,6 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e' },
     { name: 'screenshots', testDir: 'screenshots' },
+    { name: 'bench', testDir: 'bench/app' },
   ],
 });

@@ -14,9 +14,8 @@ export const placeQuerySchema = z.strictObject({
 export type PlaceQuery = z.output<typeof placeQuerySchema>;
 
 export const PLACE_KINDS = ['town', 'park'] as const;
-export type PlaceKind = (typeof PLACE_KINDS)[number];
 
-export const placeSchema = z.object({
+const placeSchema = z.object({
   name: z.string(),
   kind: z.enum(PLACE_KINDS),
   lat: latitudeSchema,

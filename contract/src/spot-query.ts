@@ -21,7 +21,7 @@ import {
 } from './spot.ts';
 
 export const SUN_FILTERS = ['any', 'shaded', 'sunny'] as const;
-export type SunFilter = (typeof SUN_FILTERS)[number];
+type SunFilter = (typeof SUN_FILTERS)[number];
 
 /** `types` combine with OR; `attributes` and `near` with AND. An empty list filters nothing. */
 export interface SpotFilters {

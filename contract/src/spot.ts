@@ -17,7 +17,6 @@ export const AMENITY_TYPES = ['toilet', 'fountain', 'bin'] as const;
 export type AmenityType = (typeof AMENITY_TYPES)[number];
 
 export const SUN_EXPOSURES = ['unknown', 'shaded', 'sunny'] as const;
-export type SunExposure = (typeof SUN_EXPOSURES)[number];
 
 /** Boolean attributes, where false means "not stated" and never "no". */
 export const SPOT_ATTRIBUTES = [
@@ -32,7 +31,7 @@ export type SpotAttribute = (typeof SPOT_ATTRIBUTES)[number];
 /** Type-specific facts, which are true, false or null for unknown. */
 export const SPOT_DETAILS = ['backrest', 'fee', 'changingTable'] as const;
 export type SpotDetail = (typeof SPOT_DETAILS)[number];
-export type SpotDetails = Record<SpotDetail, boolean | null>;
+type SpotDetails = Record<SpotDetail, boolean | null>;
 
 export const SPOT_TYPE_BY_DETAIL: Record<SpotDetail, SpotType> = {
   backrest: 'bench',

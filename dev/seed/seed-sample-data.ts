@@ -2,10 +2,9 @@ import type { Spot } from '@gingham/contract';
 import axios, { type AxiosInstance } from 'axios';
 import type { Pool } from 'pg';
 
-import { generateToken, hashToken } from '../../server/src/auth/session-token.ts';
+import { insertSession } from '../../server/src/auth/session-token.ts';
 import { createDatabase } from '../../server/src/database/database.ts';
 import { requireFirstRow } from '../../server/src/database/rows.ts';
-import { sessions } from '../../server/src/database/schema/auth.ts';
 import { users } from '../../server/src/database/schema/users.ts';
 import { renderPicture } from './pictures/render-picture.ts';
 import {
@@ -36,10 +35,7 @@ async function createAccount(
     .onConflictDoUpdate({ target: users.email, set: fields })
     .returning()
     .then(requireFirstRow);
-  const token = generateToken();
-  await database
-    .insert(sessions)
-    .values({ tokenHash: hashToken(token), userId: user.id, method: 'code' });
+  const token = await insertSession(database, user.id, 'code');
 
   const client = axios.create({
     baseURL: apiUrl,

@@ -17,7 +17,7 @@ import { createRequestLogger } from './logging/request-logger.ts';
 import { type Settings, SettingsError } from './settings/settings.ts';
 import { isSystemError } from './system-error.ts';
 
-export interface ServerOptions {
+interface ServerOptions {
   /** Origins whose scripts may call the API. The phone app needs none. */
   corsOrigins?: string[];
 }

@@ -9,8 +9,9 @@ const REQUIRED_NAMES = Object.keys(RELEASE_ENVIRONMENT);
 afterEach(() => vi.unstubAllEnvs());
 
 function loadConfig(environment: Environment) {
-  for (const name of [...REQUIRED_NAMES, 'APP_VARIANT', 'BUILD_NUMBER'])
+  for (const name of [...REQUIRED_NAMES, 'APP_VARIANT', 'BUILD_NUMBER']) {
     vi.stubEnv(name, environment[name]);
+  }
   return createConfig();
 }
 

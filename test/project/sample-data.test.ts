@@ -3,15 +3,14 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { SAMPLE_ACCOUNTS } from '../../dev/seed/sample-accounts.ts';
 import { seedSampleData } from '../../dev/seed/seed-sample-data.ts';
-import { type Backend, startBackend } from '../support/backend.ts';
+import { startBackend } from '../support/backend.ts';
 
 /** Where the preview's map has streets. */
 const PREVIEW_BBOX = '-122.4646,37.7533,-122.4316,37.7794';
 
-let backend: Backend;
+const backend = await startBackend();
 
 beforeAll(async () => {
-  backend = await startBackend();
   await seedSampleData({ apiUrl: backend.server.url, pool: backend.database.pool });
 });
 afterAll(() => backend.stop());

@@ -61,3 +61,8 @@ export async function readAllTables(pool: Pool) {
   }
   return rowsByTable;
 }
+
+/** Returns every row of every table as JSON text. */
+export async function dumpDatabase(pool: Pool) {
+  return JSON.stringify(await readAllTables(pool));
+}

@@ -3,8 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { CreateSpot, Photo, Spot } from '@gingham/contract';
 import sharp from 'sharp';
 
-import { generateToken, hashToken } from '../../server/src/auth/session-token.ts';
-import { sessions } from '../../server/src/database/schema/auth.ts';
+import { insertSession } from '../../server/src/auth/session-token.ts';
 import { spots } from '../../server/src/database/schema/spots.ts';
 import { users } from '../../server/src/database/schema/users.ts';
 import type { Backend } from './backend.ts';
@@ -20,11 +19,7 @@ export function generateEmail() {
 
 /** Inserts a session, as after a sign-in by code on another device. */
 export async function createSession(backend: Backend, user: { id: string }) {
-  const token = generateToken();
-  await backend.database.orm
-    .insert(sessions)
-    .values({ tokenHash: hashToken(token), userId: user.id, method: 'code' });
-  return { token };
+  return { token: await insertSession(backend.database.orm, user.id, 'code') };
 }
 
 /** Inserts a user with a session, as after a sign-in by code. */

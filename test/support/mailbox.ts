@@ -1,15 +1,12 @@
-import getPort from 'get-port';
 import { MailDev } from 'maildev';
 
 import { waitUntil } from './wait-until.ts';
 
-export type Mailbox = Awaited<ReturnType<typeof startMailbox>>;
-
 /** A real SMTP server on loopback that keeps what it receives. */
 export async function startMailbox() {
-  const port = await getPort({ host: '127.0.0.1' });
-  const mailDev = new MailDev({ smtp: port, ip: '127.0.0.1', disableWeb: true, silent: true });
+  const mailDev = new MailDev({ smtp: 0, ip: '127.0.0.1', disableWeb: true, silent: true });
   const { smtp } = await mailDev.start();
+  const { port } = smtp.getAddress();
   const unreadMails = [];
   smtp.on('new', (mail) => unreadMails.push(mail));
 

@@ -1,7 +1,5 @@
-import path from 'node:path';
+import { resolveProjectPath } from '../../dev/paths.ts';
 
-export const PROJECT_ROOT = path.join(import.meta.dirname, '../..');
+export { resolveProjectPath };
 
-export function resolveProjectPath(...segments: string[]) {
-  return path.join(PROJECT_ROOT, ...segments);
-}
+export const PROJECT_ROOT = resolveProjectPath();

@@ -15,16 +15,3 @@ export async function startServerPair(overrides: Environment = {}) {
   };
   return backend;
 }
-
-/** Sends `requestCount` requests concurrently, and returns the number of responses by status. */
-export async function countConcurrentStatuses(
-  requestCount: number,
-  sendRequest: (index: number) => PromiseLike<{ status: number }>,
-) {
-  const responses = await Promise.all(
-    Array.from({ length: requestCount }, (_, index) => sendRequest(index)),
-  );
-  const countByStatus: Record<number, number> = {};
-  for (const { status } of responses) countByStatus[status] = (countByStatus[status] ?? 0) + 1;
-  return countByStatus;
-}

@@ -1,10 +1,9 @@
 import { once } from 'node:events';
-import { readdir } from 'node:fs/promises';
 import { request } from 'node:http';
-import path from 'node:path';
 
 import type { Backend, createApiClient } from './backend.ts';
 import { createImage } from './factories.ts';
+import { listMediaFiles } from './media-files.ts';
 import { waitUntil } from './wait-until.ts';
 
 export const SMALL_JPEG = await createImage().jpeg().toBuffer();
@@ -15,29 +14,6 @@ export function uploadPhoto(
   file = SMALL_JPEG,
 ) {
   return client.post(`/spots/${spotId}/photos`).attach('file', file, 'photo.jpg');
-}
-
-/** Returns the sorted paths, relative to the media directory, of the files under `subdirectory`. */
-export async function listMediaFiles(backend: Backend, subdirectory: 'photos' | 'uploads') {
-  const { mediaDirectory } = backend;
-  const entries = await readdir(mediaDirectory, { recursive: true, withFileTypes: true });
-  return entries
-    .filter((entry) => entry.isFile())
-    .map((entry) => path.relative(mediaDirectory, path.join(entry.parentPath, entry.name)))
-    .filter((filePath) => filePath.startsWith(subdirectory))
-    .sort();
-}
-
-function listPhotoPaths(storageKey: string) {
-  return ['full', 'thumb'].map((size) =>
-    path.join('photos', storageKey.slice(0, 2), `${storageKey}.${size}.jpg`),
-  );
-}
-
-/** Returns the sorted paths of the files that the photo rows refer to. */
-export async function listReferencedFiles(backend: Backend) {
-  const { rows } = await backend.database.pool.query('SELECT storage_key FROM photos');
-  return rows.flatMap((row) => listPhotoPaths(row.storage_key)).sort();
 }
 
 /** Sends all but the end of an upload, and waits until the server has begun to store it. */

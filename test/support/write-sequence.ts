@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { type Backend, createApiClient } from './backend.ts';
 import { createUser, type TestUser } from './factories.ts';
-import { listMediaFiles, listReferencedFiles, SMALL_JPEG, uploadPhoto } from './uploads.ts';
+import { listMediaFiles, listReferencedFiles } from './media-files.ts';
+import { SMALL_JPEG, uploadPhoto } from './uploads.ts';
 
 export interface WriteSequence {
   owner: TestUser;

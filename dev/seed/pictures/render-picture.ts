@@ -16,7 +16,7 @@ import {
 } from './shapes.ts';
 import { SHELTER, SUBJECTS } from './subjects.ts';
 
-export interface Picture {
+interface Picture {
   type: SpotType;
   backdrop: Backdrop;
   lighting: Lighting;

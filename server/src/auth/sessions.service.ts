@@ -7,7 +7,7 @@ import { type SessionRow, sessions, type SignInMethod } from '../database/schema
 import { users } from '../database/schema/users.ts';
 import { offsetNow, SECONDS_PER_DAY, SECONDS_PER_HOUR } from '../database/time.ts';
 import type { Authentication } from '../http/access.decorators.ts';
-import { generateToken, hashToken } from './session-token.ts';
+import { hashToken, insertSession } from './session-token.ts';
 
 const IDLE_LIFETIME_SECONDS = 90 * SECONDS_PER_DAY;
 
@@ -37,10 +37,8 @@ export class SessionsService {
   }
 
   /** Returns the new session's bearer token. */
-  async createSession(userId: string, method: SignInMethod): Promise<string> {
-    const token = generateToken();
-    await this.database.insert(sessions).values({ tokenHash: hashToken(token), userId, method });
-    return token;
+  createSession(userId: string, method: SignInMethod): Promise<string> {
+    return insertSession(this.database, userId, method);
   }
 
   async authenticateToken(token: string): Promise<Authentication | undefined> {

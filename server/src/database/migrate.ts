@@ -3,7 +3,7 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { Pool } from 'pg';
 
 import { resolveServerPath } from '../server-root.ts';
-import { ADVISORY_LOCKS } from './advisory-locks.ts';
+import { runWithSessionLock } from './advisory-locks.ts';
 import { isUndefinedTable } from './database-errors.ts';
 import { createDatabase } from './database.ts';
 import { requireFirstRow } from './rows.ts';
@@ -30,12 +30,7 @@ export async function readSchemaVersion(pool: Pool): Promise<number> {
 
 /** Applies pending migrations. Concurrent callers wait for each other. */
 export async function migrateSchema(pool: Pool): Promise<void> {
-  const lockClient = await pool.connect();
-  try {
-    await lockClient.query('SELECT pg_advisory_lock($1)', [ADVISORY_LOCKS.migration]);
-    await migrate(createDatabase(pool), MIGRATION_CONFIG);
-  } finally {
-    // Destroying the connection releases its lock.
-    lockClient.release(true);
-  }
+  await runWithSessionLock(pool, 'migration', () =>
+    migrate(createDatabase(pool), MIGRATION_CONFIG),
+  );
 }

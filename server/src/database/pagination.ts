@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { createValidationError } from '../http/api-error.ts';
 
-export const PAGE_SIZE = 50;
+const PAGE_SIZE = 50;
 
 const LATEST_CURSOR_TIME_MS = Date.UTC(9999, 0);
 

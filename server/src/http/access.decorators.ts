@@ -18,7 +18,7 @@ export interface AuthenticatedRequest extends Request {
 /** The user who is reading, or undefined for a visitor. */
 export type Viewer = Pick<UserRow, 'id' | 'role'> | undefined;
 
-export type AccessLevel = 'anonymous' | 'public' | 'anyUser' | 'activeUser' | 'moderator';
+type AccessLevel = 'anonymous' | 'public' | 'anyUser' | 'activeUser' | 'moderator';
 
 /** Read by AuthGuard. A route without this metadata requires `activeUser`. */
 export const Access = Reflector.createDecorator<AccessLevel>();

@@ -17,7 +17,7 @@ function getHttpStatus(error: Error): number {
   return 'statusCode' in error ? Number(error.statusCode) : HttpStatus.INTERNAL_SERVER_ERROR;
 }
 
-export function toApiError(error: unknown): ApiError {
+function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   if (isDatabaseUnavailable(error)) return new ApiError('service_unavailable');
   // Only users are hard-deleted, so the referenced account was deleted during the request.

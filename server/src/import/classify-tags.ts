@@ -4,7 +4,7 @@ import { LIMITS, pickApplicableDetails, type SpotFields, type SpotType } from '@
 import { cleanName } from './clean-name.ts';
 import type { OsmTags } from './osm-element.ts';
 
-export type TaggedSpotFields = Pick<
+type TaggedSpotFields = Pick<
   SpotFields,
   | 'type'
   | 'name'
@@ -16,7 +16,7 @@ export type TaggedSpotFields = Pick<
   | 'changingTable'
 >;
 
-export interface Classification {
+interface Classification {
   spot?: TaggedSpotFields;
   /** Why an element that has the tag of a spot type is not a spot. */
   skipReason?: 'notPublic' | 'notDrinkable';

@@ -2,7 +2,7 @@ import { type SQL, sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import type { Pool, PoolClient } from 'pg';
 
-import { ADVISORY_LOCKS } from '../database/advisory-locks.ts';
+import { runWithSessionLock } from '../database/advisory-locks.ts';
 import { DRIZZLE_CONFIG } from '../database/database.ts';
 import { type Phase, PhaseTimer } from './phase-timer.ts';
 import {
@@ -95,10 +95,9 @@ export async function importFile(
 ): Promise<ImportResult> {
   const file = await inspectSourceFile(path);
   const timer = new PhaseTimer();
-  const client = await pool.connect();
-  try {
-    progress.startStep('Waiting for other imports', 1);
-    await client.query('SELECT pg_advisory_lock($1)', [ADVISORY_LOCKS.import]);
+
+  progress.startStep('Waiting for other imports', 1);
+  return runWithSessionLock(pool, 'import', async (client) => {
     await timer.measurePhase('reading', () => stageFile(client, file, progress));
 
     progress.startStep('Comparing', 1);
@@ -106,11 +105,9 @@ export async function importFile(
       spots: await planSpots(client),
       parks: await planParks(client),
     }));
-    if (!isDryRun)
+    if (!isDryRun) {
       await timer.measurePhase('loading', () => applyPlans(client, counts, progress, timer));
+    }
     return { ...counts, durationsMs: timer.durationsMs };
-  } finally {
-    // Destroying the connection releases its lock and drops its temporary tables.
-    client.release(true);
-  }
+  });
 }

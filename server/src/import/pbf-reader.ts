@@ -45,8 +45,9 @@ class BlockSplitter extends OSMTransform {
 
 function assertSupportedFeatures(header: FileHeader): void {
   const feature = header.required_features.find((name) => !SUPPORTED_FEATURES.includes(name));
-  if (feature)
+  if (feature) {
     throw new PbfError(`requires the unsupported PBF feature ${JSON.stringify(feature)}`);
+  }
 }
 
 function describeFailure(error: Error): string {

@@ -7,7 +7,7 @@ export type Change = (typeof CHANGES)[number];
 
 export type SkipReason =
   'notPublic' | 'notDrinkable' | 'nearCommunitySpot' | 'noPosition' | 'noId' | 'repeated';
-export type Outcome = Change | 'unchanged' | SkipReason;
+type Outcome = Change | 'unchanged' | SkipReason;
 export type OutcomeCounts = Partial<Record<Outcome, number>>;
 
 /** The columns of `spots` that an import writes. The plan has columns of the same names. */

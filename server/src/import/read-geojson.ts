@@ -51,8 +51,9 @@ function getBounds(coordinates: unknown[]): Bounds | undefined {
 function getTags(properties: Record<string, unknown>): OsmTags {
   const tags: OsmTags = {};
   for (const [key, value] of Object.entries(properties)) {
-    if (!key.startsWith('@') && typeof value !== 'object' && value !== '')
+    if (!key.startsWith('@') && typeof value !== 'object' && value !== '') {
       tags[key] = String(value);
+    }
   }
   return tags;
 }
@@ -75,8 +76,9 @@ function parseFeature(value: unknown): OsmElement | undefined {
 }
 
 function describeFailure(error: NodeJS.ErrnoException): string {
-  if (error.code === 'ERR_ENCODING_INVALID_ENCODED_DATA')
+  if (error.code === 'ERR_ENCODING_INVALID_ENCODED_DATA') {
     return 'is truncated or is not UTF-8 text';
+  }
   return `is truncated or is not valid GeoJSON (${error.message})`;
 }
 

@@ -1,4 +1,4 @@
-export interface ErrorDescription {
+interface ErrorDescription {
   type: string;
   code?: string;
   frames?: string[];

@@ -20,7 +20,7 @@ sharp.block({ operation: ['VipsForeignLoad'] });
 sharp.unblock({ operation: ['VipsForeignLoadJpeg', 'VipsForeignLoadPng', 'VipsForeignLoadWebp'] });
 sharp.cache(false);
 
-export interface EncodedPhoto {
+interface EncodedPhoto {
   width: number;
   height: number;
   jpegBySize: Record<PhotoSize, Buffer>;

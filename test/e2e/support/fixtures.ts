@@ -7,7 +7,7 @@ import express from 'express';
 import { seedSampleData } from '../../../dev/seed/seed-sample-data.ts';
 import { loadGazetteer } from '../../../server/src/places/load-gazetteer.ts';
 import { type Backend, startBackend } from '../../support/backend.ts';
-import { startSmsGateway } from '../../server/auth/sms-gateway.ts';
+import { startSmsGateway } from '../../support/sms-gateway.ts';
 import { API_URL, APP_URL } from './addresses.ts';
 import { AppDriver } from './app-driver.ts';
 import { findChromium } from './chromium.ts';

@@ -9,7 +9,7 @@ export const ROLES = ['visitor', 'stranger', 'moderator', 'owner'] as const;
 /** For each spot status, the HTTP status codes in the order of ROLES. */
 type StatusCodes = Record<contract.SpotStatus, number[]>;
 
-export interface RouteCase {
+interface RouteCase {
   expected: StatusCodes;
   /** The schema of a successful JSON response. */
   schema?: ZodType;

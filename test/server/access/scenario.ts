@@ -1,9 +1,9 @@
 import type { SpotStatus } from '@gingham/contract';
 
 import { deleteSpot, reviewSpot } from '../../support/api-calls.ts';
-import type { Backend } from '../../support/backend.ts';
 import { createPhoto, createSpot, createUser, type TestUser } from '../../support/factories.ts';
-import { generateClientIp } from '../auth/sign-in-client.ts';
+import { generateClientIp } from '../../support/sign-in-client.ts';
+import type { Backend } from '../../support/backend.ts';
 import { ROUTE_TABLE } from './route-table.ts';
 
 /** Matches the email or phone of any user that `createScenario` creates. */

@@ -4,6 +4,7 @@ import { afterAll, describe, expect, test } from 'vitest';
 
 import { findQueueItem, getSpot, listItems, reviewSpot } from '../../support/api-calls.ts';
 import { startBackend } from '../../support/backend.ts';
+import { dumpDatabase } from '../../support/database.ts';
 import {
   createModerator,
   createOwnedSpot,
@@ -14,8 +15,8 @@ import {
   createUser,
   type TestUser,
 } from '../../support/factories.ts';
-import { dumpDatabase, listPhotoFiles } from '../../support/stored-data.ts';
-import { createSignInClient } from '../auth/sign-in-client.ts';
+import { listPhotoFiles } from '../../support/media-files.ts';
+import { createSignInClient } from '../../support/sign-in-client.ts';
 
 const backend = await startBackend({ TRUST_PROXY: '1' });
 afterAll(() => backend.stop());
@@ -67,7 +68,7 @@ async function createPopulatedAccount() {
 }
 
 async function findStoredValues(values: string[]) {
-  const dump = await dumpDatabase(backend);
+  const dump = await dumpDatabase(backend.database.pool);
   return values.filter((value) => dump.includes(value));
 }
 

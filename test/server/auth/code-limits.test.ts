@@ -3,19 +3,19 @@ import { afterAll, describe, test } from 'vitest';
 import { SECONDS_PER_DAY, SECONDS_PER_HOUR } from '../../../server/src/database/time.ts';
 import { expectApiError, expectRetryAfter } from '../../support/api-calls.ts';
 import { startBackend } from '../../support/backend.ts';
+import { runConcurrently } from '../../support/concurrency.ts';
 import { generateEmail } from '../../support/factories.ts';
 import {
   ageRateLimits,
   createSignInClient,
-  repeatRequest,
   type SignInClient,
-} from './sign-in-client.ts';
+} from '../../support/sign-in-client.ts';
 
 const backend = await startBackend({ TRUST_PROXY: '1' });
 afterAll(() => backend.stop());
 
 function exhaustHourlyLimit(client: SignInClient, email: string) {
-  return repeatRequest(5, () => client.receiveCode(email));
+  return runConcurrently(5, () => client.receiveCode(email));
 }
 
 describe('one client and one address', () => {
@@ -47,7 +47,7 @@ describe('one client and one address', () => {
   test('a refused request leaves the latest code valid', async () => {
     const client = createSignInClient(backend);
     const email = generateEmail();
-    await repeatRequest(4, () => client.receiveCode(email));
+    await runConcurrently(4, () => client.receiveCode(email));
     const code = await client.receiveCode(email);
     await client.requestCode({ email }).expect(429);
 
@@ -65,7 +65,7 @@ describe('one client and one address', () => {
 describe('several clients and one address', () => {
   test('the twenty-first request in a day is refused', async () => {
     const email = generateEmail();
-    await repeatRequest(20, () => createSignInClient(backend).requestCode({ email }).expect(204));
+    await runConcurrently(20, () => createSignInClient(backend).requestCode({ email }).expect(204));
 
     const response = await createSignInClient(backend).requestCode({ email });
 
@@ -77,7 +77,7 @@ describe('several clients and one address', () => {
     const email = generateEmail();
     const stranger = createSignInClient(backend);
     for (let hour = 0; hour < 5; hour += 1) {
-      await repeatRequest(8, () => stranger.requestCode({ email }));
+      await runConcurrently(8, () => stranger.requestCode({ email }));
       await ageRateLimits(backend, SECONDS_PER_HOUR);
     }
 

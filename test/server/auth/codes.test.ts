@@ -3,10 +3,11 @@ import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 
 import { expectApiError } from '../../support/api-calls.ts';
 import { createApiClient, startBackend } from '../../support/backend.ts';
+import { runConcurrently } from '../../support/concurrency.ts';
+import { dumpDatabase } from '../../support/database.ts';
 import { createUser, generateEmail } from '../../support/factories.ts';
 import { startServerProcess } from '../../support/server-process.ts';
-import { dumpDatabase } from '../../support/stored-data.ts';
-import { createSignInClient, repeatRequest } from './sign-in-client.ts';
+import { createSignInClient } from '../../support/sign-in-client.ts';
 
 const backend = await startBackend({ TRUST_PROXY: '1' });
 afterAll(() => backend.stop());
@@ -22,7 +23,7 @@ async function createPendingCode() {
 
 function submitWrongCodes({ email, code }, attemptCount: number) {
   const wrongCode = code === '000000' ? '000001' : '000000';
-  return repeatRequest(attemptCount, () =>
+  return runConcurrently(attemptCount, () =>
     client.verifyCode({ email, code: wrongCode }).expect(401),
   );
 }
@@ -182,7 +183,7 @@ describe('storage', () => {
   test('an unverified address and its IP are in no table', async () => {
     const { email } = await createPendingCode();
 
-    const dump = await dumpDatabase(backend);
+    const dump = await dumpDatabase(backend.database.pool);
 
     expect(dump).not.toContain(email);
     expect(dump).not.toContain(CLIENT_IP);

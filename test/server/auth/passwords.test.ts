@@ -3,14 +3,15 @@ import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 
 import { expectApiError, expectRetryAfter } from '../../support/api-calls.ts';
 import { startBackend } from '../../support/backend.ts';
+import { runConcurrently } from '../../support/concurrency.ts';
 import {
   createSession,
   createUser,
   generateEmail,
   type TestUser,
 } from '../../support/factories.ts';
+import { createSignInClient, type SignInClient } from '../../support/sign-in-client.ts';
 import { waitUntil } from '../../support/wait-until.ts';
-import { createSignInClient, repeatRequest, type SignInClient } from './sign-in-client.ts';
 
 const PASSWORD = 'lemonade in june';
 const NEW_PASSWORD = 'strawberries in july';
@@ -39,7 +40,7 @@ function ageSignIn(user: TestUser, interval: string) {
 }
 
 function submitWrongPasswords(sender: SignInClient, email: string, attemptCount: number) {
-  return repeatRequest(attemptCount, () => sender.submitPassword(email, 'wrong').expect(401));
+  return runConcurrently(attemptCount, () => sender.submitPassword(email, 'wrong').expect(401));
 }
 
 describe('signing in', () => {
@@ -205,7 +206,7 @@ describe('attempt limits', () => {
   test('one stranger cannot lock the owner out', async () => {
     const { email } = await createUserWithPassword();
     const stranger = createSignInClient(backend);
-    await repeatRequest(110, () => stranger.submitPassword(email, 'wrong'));
+    await runConcurrently(110, () => stranger.submitPassword(email, 'wrong'));
 
     await client.submitPassword(email, PASSWORD).expect(200);
   });
@@ -230,7 +231,7 @@ describe('attempt limits', () => {
 
   test('wrong values of currentPassword are counted', async () => {
     const user = await createUserWithPassword();
-    await repeatRequest(10, () => setPassword(user, NEW_PASSWORD, 'wrong').expect(403));
+    await runConcurrently(10, () => setPassword(user, NEW_PASSWORD, 'wrong').expect(403));
 
     await setPassword(user, NEW_PASSWORD, PASSWORD).expect(429);
   });

@@ -4,8 +4,9 @@ import { KannelSmsSender } from '../../../server/src/messaging/kannel-sms-sender
 import { parseSettings } from '../../../server/src/settings/settings.ts';
 import { expectApiError } from '../../support/api-calls.ts';
 import { startBackend } from '../../support/backend.ts';
-import { createSignInClient, repeatRequest, type SignInClient } from './sign-in-client.ts';
-import { startSmsGateway } from './sms-gateway.ts';
+import { runConcurrently } from '../../support/concurrency.ts';
+import { createSignInClient, type SignInClient } from '../../support/sign-in-client.ts';
+import { startSmsGateway } from '../../support/sms-gateway.ts';
 
 const gateway = await startSmsGateway();
 const backend = await startBackend({
@@ -91,7 +92,7 @@ test.each(['415 555 0123', '+1 415 555', '+999 1234 5678'])(
 );
 
 test('one client gets 30 codes by SMS an hour, over all numbers', async () => {
-  await repeatRequest(30, () => client.requestCode({ phone: generatePhone() }).expect(204));
+  await runConcurrently(30, () => client.requestCode({ phone: generatePhone() }).expect(204));
 
   expectApiError(await client.requestCode({ phone }), 429, 'rate_limited');
 });
@@ -105,7 +106,7 @@ describe('a failed delivery', () => {
 
   test('does not count against the address', async () => {
     gateway.setMode('refuse');
-    await repeatRequest(5, () => client.requestCode({ phone }).expect(503));
+    await runConcurrently(5, () => client.requestCode({ phone }).expect(503));
     gateway.setMode('accept');
 
     await client.requestCode({ phone }).expect(204);

@@ -2,15 +2,15 @@ import { afterAll, describe, expect, test } from 'vitest';
 
 import { expectApiError } from '../../support/api-calls.ts';
 import { startBackend } from '../../support/backend.ts';
+import { dumpDatabase } from '../../support/database.ts';
 import {
+  createOwnedSpot,
   createSession,
-  createSpot,
   createUser,
   generateEmail,
   type TestUser,
 } from '../../support/factories.ts';
-import { dumpDatabase } from '../../support/stored-data.ts';
-import { createSignInClient } from './sign-in-client.ts';
+import { createSignInClient } from '../../support/sign-in-client.ts';
 
 const backend = await startBackend({ TRUST_PROXY: '1' });
 afterAll(() => backend.stop());
@@ -32,7 +32,7 @@ describe('a token', () => {
   test('is in no table', async () => {
     const { token } = await createSignInClient(backend).signInWithCode(generateEmail());
 
-    expect(await dumpDatabase(backend)).not.toContain(token);
+    expect(await dumpDatabase(backend.database.pool)).not.toContain(token);
   });
 
   test('expires after 90 unused days', async () => {
@@ -73,8 +73,7 @@ describe('signing out', () => {
 
 describe('an expired token', () => {
   test('reads a public route as a visitor', async () => {
-    const owner = await createUser(backend);
-    const spot = await createSpot(backend, owner);
+    const { owner, spot } = await createOwnedSpot(backend);
     await ageSessions(owner, '91 days');
 
     const response = await backend.request(owner).get(`/spots/${spot.id}`).expect(200);

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
 
-import { afterEach, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
+import { afterEach, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 
 import {
   getRequiredSchemaVersion,
@@ -22,7 +22,7 @@ afterEach(() => database.drop());
 
 // places/search.test.ts covers a complete load of the gazetteer.
 describe('the migrate command', () => {
-  it('leaves the whole schema and no partial gazetteer when it is killed while loading', async () => {
+  test('leaves the whole schema and no partial gazetteer when it is killed while loading', async () => {
     const { child, exit } = spawnNode(['server/dist/cli.js', 'migrate'], {
       DATABASE_URL: database.url,
     });
@@ -39,7 +39,7 @@ describe('the migrate command', () => {
     expect(await database.orm.$count(places)).toBe(0);
   });
 
-  it('loads nothing into a database that has its towns', async () => {
+  test('loads nothing into a database that has its towns', async () => {
     await migrateSchema(database.pool);
     await database.orm.insert(places).values({ kind: 'town', name: 'Town', lat: 1, lng: 2 });
 
@@ -49,21 +49,21 @@ describe('the migrate command', () => {
     expect(await database.orm.$count(places)).toBe(1);
   });
 
-  it('is named by another command that finds pending migrations', async () => {
+  test('is named by another command that finds pending migrations', async () => {
     expect(await runCli(['moderation-log'], { DATABASE_URL: database.url })).toEqual({
       exitCode: 1,
       output: 'The database has pending migrations: run the migrate command first.',
     });
   });
 
-  it('names DATABASE_URL when it is missing', async () => {
+  test('names DATABASE_URL when it is missing', async () => {
     expect(await runCli(['migrate'], {})).toEqual({
       exitCode: 1,
       output: expect.stringContaining('DATABASE_URL'),
     });
   });
 
-  it('reports a server that drops the connection, without the password', async () => {
+  test('reports a server that drops the connection, without the password', async () => {
     const server = createServer((socket) => socket.destroy()).listen(0, '127.0.0.1');
     onTestFinished(() => void server.close());
     await once(server, 'listening');

@@ -1,14 +1,15 @@
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, describe, expect, test } from 'vitest';
 
-import { type Backend, startBackend } from '../../support/backend.ts';
-import { createModerator, createSpot, createUser } from '../../support/factories.ts';
+import { startBackend } from '../../support/backend.ts';
+import {
+  createModerator,
+  createOwnedSpot,
+  createSpot,
+  createUser,
+} from '../../support/factories.ts';
 import { runCli } from '../../support/server-process.ts';
 
-let backend: Backend;
-
-beforeAll(async () => {
-  backend = await startBackend();
-});
+const backend = await startBackend();
 afterAll(() => backend.stop());
 
 const runCommand = (...cliArguments: string[]) =>
@@ -19,7 +20,7 @@ async function getRole(user) {
 }
 
 describe('the set-role command', () => {
-  it('promotes only the named account, however its address is capitalised', async () => {
+  test('promotes only the named account, however its address is capitalised', async () => {
     const [user, otherUser] = [await createUser(backend), await createUser(backend)];
 
     const result = await runCommand('set-role', ` ${user.email.toUpperCase()} `, 'moderator');
@@ -28,13 +29,13 @@ describe('the set-role command', () => {
     expect([await getRole(user), await getRole(otherUser)]).toEqual(['moderator', 'user']);
   });
 
-  it('demotes a moderator who is signed in', async () => {
+  test('demotes a moderator who is signed in', async () => {
     const moderator = await createModerator(backend);
     await runCommand('set-role', moderator.email, 'user');
     expect(await getRole(moderator)).toBe('user');
   });
 
-  it.each([
+  test.each([
     ['an unknown address', 'nobody@example.com', 'moderator', 'No account has the email'],
     ['a malformed address', 'nobody', 'moderator', 'Expected an email address'],
     ['an unknown role', 'nobody@example.com', 'admin', 'Allowed choices are user, moderator'],
@@ -54,7 +55,7 @@ describe('the moderation-log command', () => {
     return output.split('\n').map((line) => line.split('\t'));
   }
 
-  it('prints the latest actions, newest first', async () => {
+  test('prints the latest actions, newest first', async () => {
     const [moderator, owner] = [await createModerator(backend), await createUser(backend)];
     const spot = await createSpot(backend, owner);
     await backend.request(moderator).post(`/spots/${spot.id}/hide`).expect(200);
@@ -68,16 +69,16 @@ describe('the moderation-log command', () => {
     ]);
   });
 
-  it('keeps the action of a moderator whose account is deleted', async () => {
+  test('keeps the action of a moderator whose account is deleted', async () => {
     const moderator = await createModerator(backend);
-    const spot = await createSpot(backend, await createUser(backend));
+    const { spot } = await createOwnedSpot(backend);
     await backend.request(moderator).post(`/spots/${spot.id}/hide`).expect(200);
     await backend.request(moderator).delete('/me').expect(204);
 
     expect((await readLogRows(1))[1]).toEqual([TIMESTAMP, '(deleted)', 'hide', `spot ${spot.id}`]);
   });
 
-  it('refuses a limit that is not a positive integer', async () => {
+  test('refuses a limit that is not a positive integer', async () => {
     expect(await runCommand('moderation-log', '--limit', '0')).toEqual({
       exitCode: 1,
       output: expect.stringContaining('Expected a positive integer'),

@@ -1,4 +1,4 @@
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { ADVISORY_LOCKS } from '../../../server/src/database/advisory-locks.ts';
 import { BATCH_SIZE } from '../../../server/src/import/plan.ts';
@@ -63,7 +63,7 @@ async function pauseImportAfterFirstBatch() {
 }
 
 describe('the import command', () => {
-  it('ends with the counts, and the reasons for skipping', async () => {
+  test('ends with the counts, and the reasons for skipping', async () => {
     const filePath = await writePbfFile([
       createNode(1, BENCH),
       createNode(2, UNDRINKABLE_FOUNTAIN),
@@ -86,7 +86,7 @@ describe('the import command', () => {
     expect(await fixture.listImportedSpots()).toEqual([]);
   });
 
-  it('fails with one sentence for a truncated file', async () => {
+  test('fails with one sentence for a truncated file', async () => {
     const filePath = await fixture.writeInputFile(encodePbf(MANY_NODES).subarray(0, -1));
     expect(await startImport(filePath).exit).toEqual({
       exitCode: 1,
@@ -94,7 +94,7 @@ describe('the import command', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['missing.osm.pbf', 'no such file or directory'],
     ['server', 'not a regular file'],
   ])('fails with one sentence for the path %s', async (filePath, expectedCause) => {
@@ -104,7 +104,7 @@ describe('the import command', () => {
     });
   });
 
-  it('completes, with correct near bits, when it is killed and run again', async () => {
+  test('completes, with correct near bits, when it is killed and run again', async () => {
     const { child, exit, resumeImport } = await pauseImportAfterFirstBatch();
     child.kill('SIGKILL');
     await exit;
@@ -118,7 +118,7 @@ describe('the import command', () => {
     expect(await fixture.listSpotsWithWrongNearBits()).toEqual([]);
   });
 
-  it('keeps near bits correct when a user adds a spot between two batches', async () => {
+  test('keeps near bits correct when a user adds a spot between two batches', async () => {
     const user = await createUser(fixture.backend);
     const { exit, resumeImport } = await pauseImportAfterFirstBatch();
     const creation = createSpot(fixture.backend, user, {
@@ -134,7 +134,7 @@ describe('the import command', () => {
     expect(await fixture.listSpotsWithWrongNearBits()).toEqual([]);
   });
 
-  it('lets a user add a spot although it is suspended in the middle of a batch', async () => {
+  test('lets a user add a spot although it is suspended in the middle of a batch', async () => {
     const user = await createUser(fixture.backend);
     const { child, resumeImport } = await pauseImportAfterFirstBatch();
     onTestFinished(() => void child.kill('SIGKILL'));
@@ -145,7 +145,7 @@ describe('the import command', () => {
     expect(await createSpot(fixture.backend, user)).toMatchObject({ status: 'active' });
   });
 
-  it('adds each spot once when two imports run concurrently', async () => {
+  test('adds each spot once when two imports run concurrently', async () => {
     const filePath = await writePbfFile(MANY_NODES);
     const results = await Promise.all([startImport(filePath).exit, startImport(filePath).exit]);
     expect(results).toMatchObject([{ exitCode: 0 }, { exitCode: 0 }]);

@@ -1,7 +1,7 @@
 import { gzipSync } from 'node:zlib';
 
 import { IMPORT_ACCOUNT_ID } from '@gingham/contract';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import {
   createFeature,
@@ -44,17 +44,17 @@ const EXPECTED_BENCH = {
 const BENCH_GEOJSON = encodeGeoJson([createFeature(NAMED_BENCH)]);
 
 describe('a PBF file', () => {
-  it('gives a node its fields and exact position', async () => {
+  test('gives a node its fields and exact position', async () => {
     await importElements(NAMED_BENCH);
     expect(await listImportedSpots()).toMatchObject([EXPECTED_BENCH]);
   });
 
-  it('puts a way at the centre of its nodes', async () => {
+  test('puts a way at the centre of its nodes', async () => {
     await importElements(...RING_NODES, TOILET_WAY);
     expect(await listImportedSpots()).toMatchObject([{ osmType: 'way', osmId: 7, ...RING_CENTER }]);
   });
 
-  it('puts a relation at the centre of its ways', async () => {
+  test('puts a relation at the centre of its ways', async () => {
     await importElements(
       ...RING_NODES,
       { type: 'way', id: 1, refs: [1, 2] },
@@ -64,34 +64,34 @@ describe('a PBF file', () => {
     expect(await listImportedSpots()).toMatchObject([{ osmType: 'relation', ...RING_CENTER }]);
   });
 
-  it('locates a way by the nodes that the extract contains', async () => {
+  test('locates a way by the nodes that the extract contains', async () => {
     await importElements(...RING_NODES.slice(0, 2), TOILET_WAY);
     expect(await listImportedSpots()).toMatchObject([{ lat: 48, lng: 11.0002 }]);
   });
 
-  it('skips a way whose nodes are all missing', async () => {
+  test('skips a way whose nodes are all missing', async () => {
     const { spots } = await importElements(NAMED_BENCH, TOILET_WAY);
     expect(spots).toEqual({ added: 1, noPosition: 1 });
   });
 
-  it('skips a node outside the coordinate range', async () => {
+  test('skips a node outside the coordinate range', async () => {
     const { spots } = await importElements(createNode(1, BENCH, { lat: 91, lng: 0 }), NAMED_BENCH);
     expect(spots).toEqual({ added: 1, noPosition: 1 });
   });
 
-  it('keeps a node and a way with the same id apart', async () => {
+  test('keeps a node and a way with the same id apart', async () => {
     const { spots } = await importElements(...RING_NODES, createNode(7, TOILET), TOILET_WAY);
     expect(spots).toEqual({ added: 2 });
   });
 
-  it.each(['a "b", c', '\\.', '\\N', "'); --"])('stores the name %s as text', async (name) => {
+  test.each(['a "b", c', '\\.', '\\N', "'); --"])('stores the name %s as text', async (name) => {
     await importElements(createNode(1, { ...BENCH, name }));
     expect(await listImportedSpots()).toMatchObject([{ name }]);
   });
 });
 
 describe('a GeoJSON file', () => {
-  it.each([
+  test.each([
     ['as exported', BENCH_GEOJSON, 'export.geojson'],
     ['with a byte-order mark', `\uFEFF${BENCH_GEOJSON}`, 'export.geojson'],
     ['with CRLF line endings', BENCH_GEOJSON.replaceAll('\n', '\r\n'), 'export.geojson'],
@@ -102,7 +102,7 @@ describe('a GeoJSON file', () => {
     expect(await listImportedSpots()).toMatchObject([EXPECTED_BENCH]);
   });
 
-  it.each([
+  test.each([
     ['LineString', RING],
     ['Polygon', [RING]],
     ['MultiPolygon', [[RING]]],
@@ -112,7 +112,7 @@ describe('a GeoJSON file', () => {
     expect(await listImportedSpots()).toMatchObject([RING_CENTER]);
   });
 
-  it('puts a shape that straddles the antimeridian on it', async () => {
+  test('puts a shape that straddles the antimeridian on it', async () => {
     const geometry = {
       type: 'LineString',
       coordinates: [
@@ -124,14 +124,14 @@ describe('a GeoJSON file', () => {
     expect(await listImportedSpots()).toMatchObject([{ lat: -16, lng: 180 }]);
   });
 
-  it('changes nothing after a PBF file with the same elements', async () => {
+  test('changes nothing after a PBF file with the same elements', async () => {
     await importElements(...RING_NODES, NAMED_BENCH, TOILET_WAY);
     const wayFeature = createFeature(TOILET_WAY, { type: 'Polygon', coordinates: [RING] });
     const { spots } = await importContent(encodeGeoJson([createFeature(NAMED_BENCH), wayFeature]));
     expect(spots).toEqual({ unchanged: 2 });
   });
 
-  it.each([
+  test.each([
     ['no geometry', createFeature(TOILET_WAY, null), { noPosition: 1 }],
     [
       'projected coordinates',
@@ -147,13 +147,13 @@ describe('a GeoJSON file', () => {
     expect(await listImportedSpots()).toMatchObject([EXPECTED_BENCH]);
   });
 
-  it('does not retire a spot that was exported without tags', async () => {
+  test('does not retire a spot that was exported without tags', async () => {
     await importContent(BENCH_GEOJSON);
     await importContent(encodeGeoJson([createFeature({ ...NAMED_BENCH, tags: {} })]));
     expect(await listImportedSpots()).toMatchObject([EXPECTED_BENCH]);
   });
 
-  it('may have no features', async () => {
+  test('may have no features', async () => {
     expect((await importContent(encodeGeoJson([]))).spots).toEqual({});
   });
 });
@@ -161,7 +161,7 @@ describe('a GeoJSON file', () => {
 describe('an unusable file', () => {
   const pbf = encodePbf([...RING_NODES, NAMED_BENCH, TOILET_WAY]);
 
-  it.each([
+  test.each([
     ['an empty file', '', 'is empty'],
     ['OSM XML', '<?xml version="1.0"?><osm/>', 'is neither an OpenStreetMap PBF extract nor'],
     ['gzipped GeoJSON', gzipSync(BENCH_GEOJSON), 'is neither an OpenStreetMap PBF extract nor'],

@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import { places } from '../../../server/src/database/schema/places.ts';
 import { createNode, getPosition, setUpImportFixture } from './import-fixture.ts';
@@ -32,7 +32,7 @@ describe('an imported park', () => {
     await importPark(PARK);
   });
 
-  it('is found, with the region and country of the nearest town', async () => {
+  test('is found, with the region and country of the nearest town', async () => {
     expect(await findPlaces('englischer g')).toEqual([
       {
         name: 'Englischer Garten',
@@ -44,32 +44,32 @@ describe('an imported park', () => {
     ]);
   });
 
-  it('is found by a later word of its name', async () => {
+  test('is found by a later word of its name', async () => {
     expect(await findPlaces('garten')).toMatchObject([{ name: 'Englischer Garten' }]);
   });
 
-  it('is found by its name and the largest town nearby', async () => {
+  test('is found by its name and the largest town nearby', async () => {
     expect(await findPlaces('englischer garten salzburg')).toMatchObject([
       { name: 'Englischer Garten' },
     ]);
   });
 
-  it('is unchanged by a repeat', async () => {
+  test('is unchanged by a repeat', async () => {
     expect(await importPark(PARK)).toEqual({ unchanged: 1 });
   });
 
-  it('is found only by its new name after a rename', async () => {
+  test('is found only by its new name after a rename', async () => {
     expect(await importPark({ ...PARK, name: 'Hofgarten' })).toEqual({ updated: 1 });
     expect(await findPlaces('hofgarten')).toHaveLength(1);
     expect(await findPlaces('englischer')).toEqual([]);
   });
 
-  it('is removed once its element is no longer a park', async () => {
+  test('is removed once its element is no longer a park', async () => {
     expect(await importPark({ landuse: 'construction' })).toEqual({ retired: 1 });
     expect(await findPlaces('englischer')).toEqual([]);
   });
 
-  it('may have a name that folds to nothing', async () => {
+  test('may have a name that folds to nothing', async () => {
     expect(await importPark({ ...PARK, name: '🌳' })).toEqual({ updated: 1 });
     expect(await findPlaces('🌲🌲🌲')).toEqual([]);
   });

@@ -1,6 +1,6 @@
 import { LIMITS, spotFieldsSchema } from '@gingham/contract';
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { classifyTags } from '../../../server/src/import/classify-tags.ts';
 import { cleanName } from '../../../server/src/import/clean-name.ts';
@@ -9,7 +9,7 @@ const classifyTagText = (text: string) =>
   classifyTags(Object.fromEntries(text.split(' ').map((tag) => tag.split('='))));
 
 describe('classifyTags', () => {
-  it.each([
+  test.each([
     ['amenity=bench', 'bench'],
     ['amenity=toilets', 'toilet'],
     ['amenity=waste_basket', 'bin'],
@@ -28,21 +28,21 @@ describe('classifyTags', () => {
     expect(classifyTagText(tagText).spot?.type).toBe(expectedType);
   });
 
-  it.each(['yes', 'public', 'permissive', 'designated'])('accepts access=%s', (access) => {
+  test.each(['yes', 'public', 'permissive', 'designated'])('accepts access=%s', (access) => {
     expect(classifyTags({ amenity: 'bench', access }).spot.type).toBe('bench');
   });
 
-  it.each(['private', 'no', 'customers', 'unknown'])('skips access=%s', (access) => {
+  test.each(['private', 'no', 'customers', 'unknown'])('skips access=%s', (access) => {
     expect(classifyTags({ amenity: 'bench', access })).toEqual({ skipReason: 'notPublic' });
   });
 
-  it('skips a tap marked undrinkable', () => {
+  test('skips a tap marked undrinkable', () => {
     expect(classifyTagText('amenity=drinking_water drinking_water=no')).toEqual({
       skipReason: 'notDrinkable',
     });
   });
 
-  it.each([
+  test.each([
     [
       'amenity=bench',
       { wheelchairAccessible: false, covered: false, niceView: false, backrest: null },
@@ -61,11 +61,14 @@ describe('classifyTags', () => {
     expect(classifyTagText(tagText).spot).toMatchObject(expectedFields);
   });
 
-  it.each(['park', 'garden', 'nature_reserve'])('takes a named leisure=%s as a park', (leisure) => {
-    expect(classifyTags({ leisure, name: 'Oak Green' }).parkName).toBe('Oak Green');
-  });
+  test.each(['park', 'garden', 'nature_reserve'])(
+    'takes a named leisure=%s as a park',
+    (leisure) => {
+      expect(classifyTags({ leisure, name: 'Oak Green' }).parkName).toBe('Oak Green');
+    },
+  );
 
-  it.each(['leisure=park', 'leisure=garden name=Mine access=private', 'leisure=pitch name=Oval'])(
+  test.each(['leisure=park', 'leisure=garden name=Mine access=private', 'leisure=pitch name=Oval'])(
     'does not take %s as a park',
     (tagText) => {
       expect(classifyTagText(tagText).parkName).toBeFalsy();
@@ -74,7 +77,7 @@ describe('classifyTags', () => {
 });
 
 describe('cleanName', () => {
-  it.each([
+  test.each([
     ['collapses whitespace and control characters', ' Old\u0000 \r\noak ', 'Old oak'],
     ['composes accents', 'Cafe\u0301', 'Café'],
     ['treats a blank name as none', ' \t', null],
@@ -85,7 +88,7 @@ describe('cleanName', () => {
     expect(cleanName(tagValue, 10)).toBe(expectedName);
   });
 
-  it('always returns a name that the contract accepts unchanged', () => {
+  test('always returns a name that the contract accepts unchanged', () => {
     const unit = fc.oneof(
       fc.string({ unit: 'binary', maxLength: 1 }),
       fc.constantFrom(' ', '\n', '\u0000', '\uD800', '\u0301', '\u200B', 'e'),

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { createModerator, createReports, createSpot, createUser } from '../../support/factories.ts';
 import { encodePbf } from '../../support/osm-files.ts';
@@ -38,7 +38,7 @@ async function addCommunitySpot(type, northM: number) {
 }
 
 describe('a later import', () => {
-  it('changes no column when the file is the same', async () => {
+  test('changes no column when the file is the same', async () => {
     const elements = [createNode(1, { ...BENCH, name: 'x'.repeat(200) }), createNode(2, TOILET)];
     await importElements(...elements);
     const rowsBefore = await listImportedSpots();
@@ -47,7 +47,7 @@ describe('a later import', () => {
     expect(await listImportedSpots()).toEqual(rowsBefore);
   });
 
-  it('updates a spot in place, so that it stays a favourite', async () => {
+  test('updates a spot in place, so that it stays a favourite', async () => {
     const spot = await importFountain();
     const listFavourites = await addFavourite(spot);
 
@@ -61,20 +61,20 @@ describe('a later import', () => {
     ]);
   });
 
-  it('leaves a spot alone when its element is absent from the file', async () => {
+  test('leaves a spot alone when its element is absent from the file', async () => {
     const spot = await importFountain();
     await importElements(createNode(2, BENCH, getPosition(5000)));
     expect(await listImportedSpots()).toContainEqual(spot);
   });
 
-  it('leaves a spot alone when the file lacks the nodes of its way', async () => {
+  test('leaves a spot alone when the file lacks the nodes of its way', async () => {
     const way = { type: 'way' as const, id: 1, tags: TOILET, refs: [1] };
     await importElements(createNode(1, {}), way);
     await importElements(way);
     expect(await listImportedSpots()).toMatchObject([{ status: 'active', ...getPosition() }]);
   });
 
-  it.each([
+  test.each([
     ['is undrinkable', UNDRINKABLE_FOUNTAIN],
     ['is private', { ...FOUNTAIN, access: 'private' }],
     ['is disused', { 'disused:amenity': 'drinking_water' }],
@@ -85,14 +85,14 @@ describe('a later import', () => {
     expect(await listImportedSpots()).toMatchObject([{ status: 'deleted' }]);
   });
 
-  it('retires a spot only once', async () => {
+  test('retires a spot only once', async () => {
     await importFountain();
     await importElements(createNode(1, UNDRINKABLE_FOUNTAIN));
     const { spots } = await importElements(createNode(1, UNDRINKABLE_FOUNTAIN));
     expect(spots).toEqual({ notDrinkable: 1 });
   });
 
-  it('revives a retired spot that qualifies again, with its favourites', async () => {
+  test('revives a retired spot that qualifies again, with its favourites', async () => {
     const spot = await importFountain();
     const listFavourites = await addFavourite(spot);
     await importElements(createNode(1, UNDRINKABLE_FOUNTAIN));
@@ -109,7 +109,7 @@ describe.each([
   ['moderator', hideAsModerator],
   ['reports', (spot) => createReports(fixture.backend, spot, 3)],
 ])('a spot with the hidden reason %s', (hiddenReason, hideSpot) => {
-  it('stays hidden when it is updated', async () => {
+  test('stays hidden when it is updated', async () => {
     await hideSpot(await importFountain());
     await importElements(createNode(1, { ...FOUNTAIN, name: 'New' }));
     expect(await listImportedSpots()).toMatchObject([
@@ -117,7 +117,7 @@ describe.each([
     ]);
   });
 
-  it('is hidden again after it is retired and revived', async () => {
+  test('is hidden again after it is retired and revived', async () => {
     await hideSpot(await importFountain());
     await importElements(createNode(1, UNDRINKABLE_FOUNTAIN));
     expect(await importFountain()).toMatchObject({ status: 'hidden', hiddenReason });
@@ -125,12 +125,12 @@ describe.each([
 });
 
 describe('duplicates', () => {
-  it('imports two elements at the same position', async () => {
+  test('imports two elements at the same position', async () => {
     const { spots } = await importElements(createNode(1, BENCH), createNode(2, BENCH));
     expect(spots).toEqual({ added: 2 });
   });
 
-  it.each([
+  test.each([
     [9.9, 'bench', { nearCommunitySpot: 1 }],
     [10.1, 'bench', { added: 1 }],
     [1, 'table', { added: 1 }],
@@ -139,7 +139,7 @@ describe('duplicates', () => {
     expect((await importElements(createNode(1, BENCH))).spots).toEqual(expectedCounts);
   });
 
-  it('keeps an imported spot when a community spot is added beside it later', async () => {
+  test('keeps an imported spot when a community spot is added beside it later', async () => {
     await importFountain();
     await addCommunitySpot('fountain', 1);
     expect((await importElements(createNode(1, FOUNTAIN))).spots).toEqual({ unchanged: 1 });
@@ -147,7 +147,7 @@ describe('duplicates', () => {
 });
 
 describe('a dry run', () => {
-  it('reports the counts of the real import, and writes nothing', async () => {
+  test('reports the counts of the real import, and writes nothing', async () => {
     await importElements(createNode(1, FOUNTAIN), createNode(2, BENCH));
     const rowsBefore = await listImportedSpots();
     const content = encodePbf([
@@ -165,7 +165,7 @@ describe('a dry run', () => {
 });
 
 describe('near bits', () => {
-  it('match brute force after any sequence of imports', async () => {
+  test('match brute force after any sequence of imports', async () => {
     await addCommunitySpot('table', 300);
     await addCommunitySpot('toilet', 900);
     await hideAsModerator(await importFountain());

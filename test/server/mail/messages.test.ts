@@ -8,7 +8,7 @@ import {
   createUser,
   generateEmail,
 } from '../../support/factories.ts';
-import { startSmsGateway } from '../auth/sms-gateway.ts';
+import { startSmsGateway } from '../../support/sms-gateway.ts';
 
 const gateway = await startSmsGateway();
 const backend = await startBackend({ SMS_GATEWAY_URL: gateway.url });

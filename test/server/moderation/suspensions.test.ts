@@ -18,7 +18,7 @@ import {
   createReports,
   type TestUser,
 } from '../../support/factories.ts';
-import { createSignInClient } from '../auth/sign-in-client.ts';
+import { createSignInClient } from '../../support/sign-in-client.ts';
 
 const backend = await startBackend({ TRUST_PROXY: '1' });
 afterAll(() => backend.stop());

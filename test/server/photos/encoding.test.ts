@@ -6,15 +6,15 @@ import { afterAll, describe, expect, test } from 'vitest';
 
 import { assertBoundedMemory } from '../../../server/src/photos/assert-bounded-memory.ts';
 import { startBackend } from '../../support/backend.ts';
-import { createImage, createSpot, createUser } from '../../support/factories.ts';
-import { listMediaFiles, SMALL_JPEG, uploadPhoto } from '../../support/uploads.ts';
+import { createImage, createOwnedSpot } from '../../support/factories.ts';
+import { listMediaFiles } from '../../support/media-files.ts';
+import { SMALL_JPEG, uploadPhoto } from '../../support/uploads.ts';
 
 const backend = await startBackend();
 afterAll(() => backend.stop());
 
 async function uploadToNewSpot(file: Buffer) {
-  const owner = await createUser(backend);
-  const spot = await createSpot(backend, owner);
+  const { owner, spot } = await createOwnedSpot(backend);
   return uploadPhoto(backend.request(owner), spot.id, file);
 }
 

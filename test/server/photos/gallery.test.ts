@@ -4,8 +4,15 @@ import { photoSchema } from '@gingham/contract';
 import { afterAll, afterEach, beforeEach, expect, test } from 'vitest';
 
 import { startBackend } from '../../support/backend.ts';
-import { createPhoto, createReports, createSpot, createUser } from '../../support/factories.ts';
-import { listMediaFiles, listReferencedFiles, uploadPhoto } from '../../support/uploads.ts';
+import {
+  createOwnedSpot,
+  createPhoto,
+  createReports,
+  createSpot,
+  createUser,
+} from '../../support/factories.ts';
+import { listMediaFiles, listReferencedFiles } from '../../support/media-files.ts';
+import { uploadPhoto } from '../../support/uploads.ts';
 
 const backend = await startBackend();
 afterAll(() => backend.stop());
@@ -13,8 +20,7 @@ afterAll(() => backend.stop());
 let owner;
 let spot;
 beforeEach(async () => {
-  owner = await createUser(backend);
-  spot = await createSpot(backend, owner);
+  ({ owner, spot } = await createOwnedSpot(backend));
 });
 
 // After every test, the media directory holds exactly the files of the photo rows.

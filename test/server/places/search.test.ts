@@ -1,19 +1,18 @@
 import { LIMITS, placeListSchema } from '@gingham/contract';
 import fc from 'fast-check';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { placeKeys, places } from '../../../server/src/database/schema/places.ts';
-import { type Backend, startBackend } from '../../support/backend.ts';
+import { startBackend } from '../../support/backend.ts';
 import { runCli } from '../../support/server-process.ts';
 
 const TOWN_COUNT = 199_568;
 
-let backend: Backend;
+const backend = await startBackend();
 let migrateResults;
 
 // Loading takes about ten seconds, so this is the only test file that completes it.
 beforeAll(async () => {
-  backend = await startBackend();
   const { orm } = backend.database;
   const [park] = await orm
     .insert(places)
@@ -34,18 +33,18 @@ async function findPlaces(query: string) {
 }
 
 describe('loading the gazetteer', () => {
-  it('adds each town once when two migrate commands run concurrently', async () => {
+  test('adds each town once when two migrate commands run concurrently', async () => {
     expect(migrateResults).toMatchObject([{ exitCode: 0 }, { exitCode: 0 }]);
     expect(await backend.database.orm.$count(places)).toBe(TOWN_COUNT + 1);
   });
 
-  it('keeps a park that was imported before it', async () => {
+  test('keeps a park that was imported before it', async () => {
     expect(await findPlaces('earlier park')).toMatchObject([{ name: 'Earlier Park' }]);
   });
 });
 
 describe('GET /places', () => {
-  it('describes a town by position, region and country', async () => {
+  test('describes a town by position, region and country', async () => {
     expect((await findPlaces('Munich'))[0]).toEqual({
       name: 'Munich',
       kind: 'town',
@@ -56,7 +55,7 @@ describe('GET /places', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['munchen', 'Munich'],
     ['MÜNCHEN', 'Munich'],
     ['Mu\u0308nchen', 'Munich'],
@@ -93,7 +92,7 @@ describe('GET /places', () => {
     expect((await findPlaces(query))[0].name).toBe(expectedName);
   });
 
-  it.each([
+  test.each([
     ['Paris', 'Île-de-France'],
     ['Paris, France', 'Île-de-France'],
     ['paris frankreich', 'Île-de-France'],
@@ -109,7 +108,7 @@ describe('GET /places', () => {
     expect((await findPlaces(query))[0].region).toBe(expectedRegion);
   });
 
-  it.each(['san fran', 'san francisco'])(
+  test.each(['san fran', 'san francisco'])(
     'ranks places named "%s" above cities with such an alias',
     async (query) => {
       const names = (await findPlaces(query)).map(({ name }) => name);
@@ -118,24 +117,27 @@ describe('GET /places', () => {
     },
   );
 
-  it('returns at most ten places, each once', async () => {
+  test('returns at most ten places, each once', async () => {
     const results = await findPlaces('san j');
     expect(results).toHaveLength(LIMITS.placesPerQuery);
     expect(new Set(results.map(({ lat, lng }) => `${lat},${lng}`)).size).toBe(results.length);
   });
 
-  it.each(['%%%', '___', '\\\\\\', ',,,', '🌳🌳🌳', 'qqqxxxzzz'])(
+  test.each(['%%%', '___', '\\\\\\', ',,,', '🌳🌳🌳', 'qqqxxxzzz'])(
     'finds nothing for "%s"',
     async (query) => {
       expect(await findPlaces(query)).toEqual([]);
     },
   );
 
-  it.each(['pa', ' pa ', 'p'.repeat(101), 'par\u0000is'])('refuses the query %j', async (query) => {
-    expect((await requestPlaces(query).expect(400)).body.fields).toHaveProperty('q');
-  });
+  test.each(['pa', ' pa ', 'p'.repeat(101), 'par\u0000is'])(
+    'refuses the query %j',
+    async (query) => {
+      expect((await requestPlaces(query).expect(400)).body.fields).toHaveProperty('q');
+    },
+  );
 
-  it('never fails on arbitrary text', async () => {
+  test('never fails on arbitrary text', async () => {
     await fc.assert(
       fc.asyncProperty(fc.string({ unit: 'grapheme', minLength: 3 }), async (query) => {
         expect([200, 400]).toContain((await requestPlaces(query)).status);

@@ -8,7 +8,8 @@ import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { expectApiError } from '../../support/api-calls.ts';
 import { startBackend } from '../../support/backend.ts';
 import { createUser } from '../../support/factories.ts';
-import { listMediaFiles, SMALL_JPEG } from '../../support/uploads.ts';
+import { listMediaFiles } from '../../support/media-files.ts';
+import { SMALL_JPEG } from '../../support/uploads.ts';
 import { waitUntil } from '../../support/wait-until.ts';
 import {
   buildRequest,
@@ -148,8 +149,9 @@ describe.each(routes.filter(({ inputs }) => inputs.length > 0))('$name', (route)
 
           expectHandledResponse(response);
           // A successful write may have used up the user's quota or deleted the resource.
-          if (response.ok && route.method !== 'get')
+          if (response.ok && route.method !== 'get') {
             request = await createValidRequest(backend, route);
+          }
         },
       ),
       { numRuns: 15 * route.inputs.length },

@@ -2,7 +2,7 @@ import { afterAll, afterEach, expect, test } from 'vitest';
 
 import { RATE_LIMIT_RULES } from '../../../server/src/rate-limits/rate-limit-rules.ts';
 import { prepareBackend } from '../../support/backend.ts';
-import { createModerator, createReports, createSpot, createUser } from '../../support/factories.ts';
+import { createModerator, createOwnedSpot, createReports } from '../../support/factories.ts';
 import { startSmtpProxy } from '../../support/tcp-proxy.ts';
 
 const backend = await prepareBackend();
@@ -52,7 +52,7 @@ test('a user who kept retrying during an SMTP outage can sign in after it', asyn
 
 test('reports hide a spot although the moderators cannot be mailed', async () => {
   await createModerator(backend);
-  const spot = await createSpot(backend, await createUser(backend));
+  const { spot } = await createOwnedSpot(backend);
   proxy.disconnect();
 
   await createReports(backend, spot, 3);

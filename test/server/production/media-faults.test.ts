@@ -4,8 +4,9 @@ import path from 'node:path';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { startBackend } from '../../support/backend.ts';
-import { createPhoto, createSpot, createUser } from '../../support/factories.ts';
-import { listMediaFiles, startPartialUpload, uploadPhoto } from '../../support/uploads.ts';
+import { createOwnedSpot, createPhoto } from '../../support/factories.ts';
+import { listMediaFiles } from '../../support/media-files.ts';
+import { startPartialUpload, uploadPhoto } from '../../support/uploads.ts';
 import { waitUntil } from '../../support/wait-until.ts';
 
 const UNAVAILABLE = { statusCode: 503, code: 'service_unavailable' };
@@ -17,8 +18,7 @@ let owner;
 let spot;
 let photo;
 beforeEach(async () => {
-  owner = await createUser(backend);
-  spot = await createSpot(backend, owner);
+  ({ owner, spot } = await createOwnedSpot(backend));
   photo = await createPhoto(backend, owner, spot);
 });
 

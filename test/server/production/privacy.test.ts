@@ -3,9 +3,9 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { prepareBackend } from '../../support/backend.ts';
 import { readAllTables } from '../../support/database.ts';
 import { createPhoto, createSpot } from '../../support/factories.ts';
+import { createSignInClient } from '../../support/sign-in-client.ts';
+import { startSmsGateway } from '../../support/sms-gateway.ts';
 import { startSmtpProxy } from '../../support/tcp-proxy.ts';
-import { createSignInClient } from '../auth/sign-in-client.ts';
-import { startSmsGateway } from '../auth/sms-gateway.ts';
 
 const EMAIL = 'private.person@example.com';
 const PHONE = '+14155550123';

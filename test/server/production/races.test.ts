@@ -3,9 +3,18 @@ import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@gingham/contract';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 
-import { createModerator, createPhoto, createSpot, createUser } from '../../support/factories.ts';
-import { countConcurrentStatuses, startServerPair } from '../../support/server-pair.ts';
-import { listMediaFiles, listReferencedFiles, uploadPhoto } from '../../support/uploads.ts';
+import { getSpot } from '../../support/api-calls.ts';
+import { countConcurrentStatuses, runConcurrently } from '../../support/concurrency.ts';
+import {
+  createModerator,
+  createOwnedSpot,
+  createPhoto,
+  createSpot,
+  createUser,
+} from '../../support/factories.ts';
+import { listMediaFiles, listReferencedFiles } from '../../support/media-files.ts';
+import { startServerPair } from '../../support/server-pair.ts';
+import { uploadPhoto } from '../../support/uploads.ts';
 
 const backend = await startServerPair();
 afterAll(() => backend.stop());
@@ -13,13 +22,8 @@ afterAll(() => backend.stop());
 let owner;
 let spot;
 beforeEach(async () => {
-  owner = await createUser(backend);
-  spot = await createSpot(backend, owner);
+  ({ owner, spot } = await createOwnedSpot(backend));
 });
-
-function createMany<Item>(itemCount: number, createItem: (index: number) => Promise<Item>) {
-  return Promise.all(Array.from({ length: itemCount }, (_, index) => createItem(index)));
-}
 
 function sendReport(reporter) {
   return backend.request(reporter).post(`/spots/${spot.id}/reports`).send({ reason: 'not_exist' });
@@ -32,9 +36,8 @@ function sendCreation(user, fields = {}) {
     .send({ type: 'bench', lat: 1, lng: 1, ...fields });
 }
 
-async function readSpot(spotId = spot.id) {
-  const response = await backend.request(owner).get(`/spots/${spotId}`).expect(200);
-  return response.body;
+function readSpot(spotId = spot.id) {
+  return getSpot(backend, owner, { id: spotId });
 }
 
 async function listPhotoPositions() {
@@ -42,7 +45,7 @@ async function listPhotoPositions() {
 }
 
 test('10 concurrent reporters hide a spot at the third report', async () => {
-  const reporters = await createMany(10, () => createUser(backend));
+  const reporters = await runConcurrently(10, () => createUser(backend));
 
   const statuses = await countConcurrentStatuses(10, (index) => sendReport(reporters[index]));
 
@@ -52,7 +55,7 @@ test('10 concurrent reporters hide a spot at the third report', async () => {
 
 test('the report count equals the open reports when reports race with dismissals', async () => {
   const moderator = await createModerator(backend);
-  const reporters = await createMany(12, () => createUser(backend));
+  const reporters = await runConcurrently(12, () => createUser(backend));
 
   await countConcurrentStatuses(12, (index) =>
     index % 4 === 1
@@ -94,7 +97,7 @@ test('10 concurrent creations with one id create one spot', async () => {
 });
 
 test('a bench created concurrently with a toilet beside it is near that toilet', async () => {
-  const pairs = await createMany(5, (index) => {
+  const pairs = await runConcurrently(5, (index) => {
     const position = { lat: 20 + index, lng: 20 };
     return Promise.all([
       createSpot(backend, owner, { ...position, type: 'bench' }),
@@ -127,9 +130,9 @@ test('10 concurrent uploads with one id leave one photo', async () => {
 });
 
 test('concurrent photo deletions keep positions contiguous', async () => {
-  const photos = await createMany(5, () => createPhoto(backend, owner, spot));
+  const photos = await runConcurrently(5, () => createPhoto(backend, owner, spot));
 
-  await createMany(3, (index) =>
+  await runConcurrently(3, (index) =>
     backend.request(owner).delete(`/photos/${photos[index].id}`).expect(204),
   );
 
@@ -158,7 +161,7 @@ test('concurrent favourites stop at the limit', async () => {
      INSERT INTO favourites (user_id, spot_id) SELECT $1, id FROM inserted`,
     [owner.id, LIMITS.favouritesPerUser - 3],
   );
-  const spots = await createMany(10, () => createSpot(backend, owner));
+  const spots = await runConcurrently(10, () => createSpot(backend, owner));
 
   const statuses = await countConcurrentStatuses(10, (index) =>
     backend.request(owner).put(`/favourites/${spots[index].id}`),

@@ -2,11 +2,12 @@ import { LIMITS } from '@gingham/contract';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 
 import { RATE_LIMIT_RULES } from '../../../server/src/rate-limits/rate-limit-rules.ts';
+import { countConcurrentStatuses } from '../../support/concurrency.ts';
 import { createSpot, createUser } from '../../support/factories.ts';
-import { countConcurrentStatuses, startServerPair } from '../../support/server-pair.ts';
+import { startServerPair } from '../../support/server-pair.ts';
+import { createSignInClient } from '../../support/sign-in-client.ts';
+import { startSmsGateway } from '../../support/sms-gateway.ts';
 import { uploadPhoto } from '../../support/uploads.ts';
-import { createSignInClient } from '../auth/sign-in-client.ts';
-import { startSmsGateway } from '../auth/sms-gateway.ts';
 
 const smsGateway = await startSmsGateway();
 const backend = await startServerPair({ SMS_GATEWAY_URL: smsGateway.url });

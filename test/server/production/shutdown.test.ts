@@ -1,8 +1,9 @@
 import { afterAll, expect, test } from 'vitest';
 
 import { prepareBackend } from '../../support/backend.ts';
-import { createSpot, createUser } from '../../support/factories.ts';
-import { listReferencedFiles, startPartialUpload } from '../../support/uploads.ts';
+import { createOwnedSpot } from '../../support/factories.ts';
+import { listReferencedFiles } from '../../support/media-files.ts';
+import { startPartialUpload } from '../../support/uploads.ts';
 import { waitUntil } from '../../support/wait-until.ts';
 import {
   isConnectionError,
@@ -15,8 +16,7 @@ const backend = await prepareBackend();
 afterAll(() => backend.stop());
 
 async function startUpload() {
-  const owner = await createUser(backend);
-  const spot = await createSpot(backend, owner);
+  const { owner, spot } = await createOwnedSpot(backend);
   return startPartialUpload(backend, owner, spot.id);
 }
 

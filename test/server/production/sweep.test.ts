@@ -5,10 +5,10 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { prepareBackend } from '../../support/backend.ts';
 import { createMigratedDatabase } from '../../support/database.ts';
-import { createPhoto, createSpot, createUser } from '../../support/factories.ts';
-import { listPhotoFiles } from '../../support/stored-data.ts';
+import { createOwnedSpot, createPhoto, createSpot, createUser } from '../../support/factories.ts';
+import { listMediaFiles, listPhotoFiles } from '../../support/media-files.ts';
 import { startDatabaseProxy } from '../../support/tcp-proxy.ts';
-import { listMediaFiles, startPartialUpload, uploadPhoto } from '../../support/uploads.ts';
+import { startPartialUpload, uploadPhoto } from '../../support/uploads.ts';
 
 const backend = await prepareBackend();
 const { pool } = backend.database;
@@ -140,8 +140,7 @@ describe('after two servers sweep concurrently', () => {
 });
 
 test('an upload that stalls until its files may be swept gets 503', async ({ onTestFinished }) => {
-  const owner = await createUser(backend);
-  const spot = await createSpot(backend, owner);
+  const { owner, spot } = await createOwnedSpot(backend);
   const setDefault = (expression: string) =>
     pool.query(`ALTER TABLE orphaned_files ALTER created_at SET DEFAULT ${expression}`);
   await setDefault("now() - interval '1 hour'");
@@ -154,8 +153,9 @@ test('a server on the wrong database removes no photo, however old', async ({ on
   const owner = await createUser(backend);
   await createPhoto(backend, owner, await createSpot(backend, owner));
   const initialFiles = await listMediaFiles(backend, 'photos');
-  for (const filePath of initialFiles)
+  for (const filePath of initialFiles) {
     await utimes(path.join(backend.mediaDirectory, filePath), 0, 0);
+  }
   const wrongDatabase = await createMigratedDatabase();
   onTestFinished(() => wrongDatabase.drop());
 

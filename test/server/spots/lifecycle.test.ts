@@ -12,6 +12,7 @@ import {
   listPages,
 } from '../../support/api-calls.ts';
 import { startBackend } from '../../support/backend.ts';
+import { dumpDatabase } from '../../support/database.ts';
 import {
   createOwnedSpot,
   createPhoto,
@@ -21,7 +22,7 @@ import {
   insertSpots,
   type TestUser,
 } from '../../support/factories.ts';
-import { dumpDatabase, listPhotoFiles } from '../../support/stored-data.ts';
+import { listPhotoFiles } from '../../support/media-files.ts';
 
 const backend = await startBackend();
 afterAll(() => backend.stop());
@@ -135,7 +136,7 @@ describe('deleting', () => {
     await deleteSpot(backend, owner, spot);
 
     expect(await listPhotoFiles(backend, photo)).toEqual([]);
-    expect(await dumpDatabase(backend)).not.toContain(photo.storageKey);
+    expect(await dumpDatabase(backend.database.pool)).not.toContain(photo.storageKey);
   });
 });
 
@@ -190,7 +191,8 @@ describe('confirming', () => {
 
   test('stores nothing on who confirmed', async () => {
     const user = await createUser(backend);
-    const countUserReferences = async () => (await dumpDatabase(backend)).split(user.id).length - 1;
+    const countUserReferences = async () =>
+      (await dumpDatabase(backend.database.pool)).split(user.id).length - 1;
     const initialCount = await countUserReferences();
 
     await confirmSpot(user);

@@ -1,4 +1,4 @@
-import type { Backend } from '../../support/backend.ts';
+import type { Backend } from './backend.ts';
 
 export type SignInClient = ReturnType<typeof createSignInClient>;
 
@@ -7,7 +7,7 @@ let networkCount = 0;
 /** An address in a new /64 of the documentation range. It only ever appears in a header. */
 export function generateClientIp() {
   networkCount += 1;
-  return `2001:db8:${networkCount}::1`;
+  return `2001:db8:${networkCount.toString(16)}::1`;
 }
 
 /** A client with limits of its own. The server must run with TRUST_PROXY=1. */
@@ -36,11 +36,6 @@ export function createSignInClient(backend: Backend, forwardedFor = generateClie
     submitPassword: (email: string, password: string) =>
       postJson('/auth/login', { email, password }),
   };
-}
-
-/** Sends `requestCount` requests concurrently. */
-export function repeatRequest<Result>(requestCount: number, sendRequest: () => Result) {
-  return Promise.all(Array.from({ length: requestCount }, sendRequest));
 }
 
 /** Makes every rate-limit window `seconds` older. */

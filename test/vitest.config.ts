@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 import { defineConfig } from 'vitest/config';
@@ -10,7 +11,10 @@ export default defineConfig({
     include: ['{contract,server,project}/**/*.test.ts'],
     globalSetup: 'support/global-setup.ts',
     setupFiles: 'support/property-setup.ts',
-    maxWorkers: 3,
+    // Each file has its own server and database. Isolation would only repeat the slow imports.
+    isolate: false,
+    // More workers could exceed PostgreSQL's default of 100 connections.
+    maxWorkers: Math.min(4, availableParallelism()),
     testTimeout: 60_000,
     hookTimeout: 120_000,
   },

@@ -1,4 +1,5 @@
 import { apiErrorBodySchema, SPOT_STATUSES } from '@gingham/contract';
+import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
 import { parseSettings } from '../../../server/src/settings/settings.ts';
@@ -18,6 +19,8 @@ const backend = await startBackend({
   ANDROID_CERT_SHA256: Array(32).fill('AB').join(':'),
 });
 afterAll(() => backend.stop());
+// Importing the server blocks sharp's SVG decoder, which later files in this process need.
+afterAll(() => sharp.unblock({ operation: ['VipsForeignLoad'] }));
 
 const { body: openApiDocument } = await backend.request().get('/openapi.json').expect(200);
 const operationByRoute = Object.fromEntries(

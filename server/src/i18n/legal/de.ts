@@ -92,7 +92,7 @@ export const germanLegalTexts = {
       {
         heading: 'Auf deinem Telefon',
         paragraphs: [
-          'Die App speichert geladene Plätze, deine eigenen und deine Favoriten, damit du sie 7 Tage lang offline sehen kannst. Außerdem speichert sie Anmeldung, Profil, Einstellungen, blockierte Personen, angesehene Fotos und einen unfertigen Platz. Beim Abmelden werden deine Anmeldung und deine persönlichen Listen entfernt.',
+          'Die App speichert geladene Plätze, deine eigenen und deine Favoriten, damit du sie 7 Tage lang offline sehen kannst. Außerdem speichert sie Anmeldung, Profil, Einstellungen, blockierte Personen, angesehene Fotos und unfertige Plätze samt Position und Fotos. Beim Abmelden wird all das bis auf die Einstellungen entfernt.',
         ],
       },
       {
@@ -105,7 +105,7 @@ export const germanLegalTexts = {
       {
         heading: 'Deine Daten löschen',
         paragraphs: [
-          'Wenn du einen Platz löschst, werden Text, Position und Fotos entfernt. ID, Art, Merkmale und Datumsangaben bleiben gespeichert, werden aber nicht mehr gezeigt.',
+          'Wenn du einen Platz löschst, werden Text, Position und Fotos entfernt. ID, Art, Merkmale und Datumsangaben bleiben mit deinem Konto verknüpft gespeichert, werden aber nicht mehr gezeigt.',
           'Wenn du dein Konto löschst, in der App oder auf dieser Website, geschieht das mit all deinen Plätzen. Sie und das Moderationsprotokoll werden von dir getrennt, alles Übrige in deinem Konto wird gelöscht. Telefone anderer können die Kopie eines Platzes bis zu 7 Tage lang zeigen, und Sicherungen enthalten Daten, bis sie ersetzt werden.',
         ],
       },

@@ -92,7 +92,7 @@ export const englishLegalTexts = {
       {
         heading: 'On your phone',
         paragraphs: [
-          'The app keeps the spots that you have loaded, your own and your favourites, so that you can see them offline for 7 days. It also keeps your sign-in, profile, settings, blocked authors, viewed photos and an unfinished spot. Signing out removes your sign-in and personal lists.',
+          'The app keeps the spots that you have loaded, your own and your favourites, so that you can see them offline for 7 days. It also keeps your sign-in, profile, settings, blocked authors, viewed photos and unfinished spots with their pins and photos. Signing out removes all of this except your settings.',
         ],
       },
       {
@@ -105,7 +105,7 @@ export const englishLegalTexts = {
       {
         heading: 'Deleting your data',
         paragraphs: [
-          'Deleting a spot erases its text, position and photos. Its id, type, attributes and dates remain, and are no longer shown.',
+          'Deleting a spot erases its text, position and photos. Its id, type, attributes and dates remain, linked to your account, and are no longer shown.',
           'Deleting your account, in the app or on this site, does that to all your spots, unlinks them and the moderation record from you, and erases everything else in your account. Other people’s phones can show a saved copy of a spot for up to 7 days, and backups keep data until they are replaced.',
         ],
       },

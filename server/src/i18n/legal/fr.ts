@@ -92,7 +92,7 @@ export const frenchLegalTexts = {
       {
         heading: 'Sur votre téléphone',
         paragraphs: [
-          'L’application garde les coins chargés, les vôtres et vos favoris, pour que vous puissiez les voir hors ligne pendant 7 jours. Elle garde aussi votre connexion, votre profil, vos réglages, les auteurs bloqués, les photos vues et un coin inachevé. La déconnexion efface votre connexion et vos listes personnelles.',
+          'L’application garde les coins chargés, les vôtres et vos favoris, pour que vous puissiez les voir hors ligne pendant 7 jours. Elle garde aussi votre connexion, votre profil, vos réglages, les auteurs bloqués, les photos vues et les coins inachevés avec leur position et leurs photos. La déconnexion efface tout cela, sauf vos réglages.',
         ],
       },
       {
@@ -105,7 +105,7 @@ export const frenchLegalTexts = {
       {
         heading: 'Supprimer vos données',
         paragraphs: [
-          'Supprimer un coin efface son texte, sa position et ses photos. Son identifiant, son type, ses caractéristiques et ses dates subsistent, sans être affichés.',
+          'Supprimer un coin efface son texte, sa position et ses photos. Son identifiant, son type, ses caractéristiques et ses dates subsistent, liés à votre compte, sans être affichés.',
           'Supprimer votre compte, dans l’application ou sur ce site, fait de même pour tous vos coins, les dissocie de vous, tout comme le registre de modération, et efface le reste de votre compte. Le téléphone d’autres personnes peut afficher la copie d’un coin pendant 7 jours au plus, et les sauvegardes gardent les données jusqu’à leur remplacement.',
         ],
       },

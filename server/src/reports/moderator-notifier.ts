@@ -1,4 +1,4 @@
-import { type BeforeApplicationShutdown, Injectable, Logger } from '@nestjs/common';
+import { Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
 import { and, eq, isNull } from 'drizzle-orm';
 
 import { Database } from '../database/database.ts';
@@ -9,7 +9,7 @@ import { MessagesService } from '../messaging/messages.service.ts';
 
 /** Mails moderators in the background: a report neither waits for SMTP nor fails with it. */
 @Injectable()
-export class ModeratorNotifier implements BeforeApplicationShutdown {
+export class ModeratorNotifier implements OnApplicationShutdown {
   private readonly logger = new Logger(ModeratorNotifier.name);
   private readonly pendingDeliveries = new Set<Promise<void>>();
 
@@ -25,7 +25,8 @@ export class ModeratorNotifier implements BeforeApplicationShutdown {
     this.pendingDeliveries.add(delivery);
   }
 
-  async beforeApplicationShutdown(): Promise<void> {
+  /** Runs after the last request, and before the global DatabaseModule ends the pool. */
+  async onApplicationShutdown(): Promise<void> {
     await Promise.all(this.pendingDeliveries);
   }
 

@@ -1,11 +1,10 @@
 import { describe, expect, onTestFinished, test } from 'vitest';
 
-import { ADVISORY_LOCKS } from '../../../server/src/database/advisory-locks.ts';
 import { BATCH_SIZE } from '../../../server/src/import/plan.ts';
 import { createSpot, createUser } from '../../support/factories.ts';
 import { encodePbf } from '../../support/osm-files.ts';
 import { spawnNode } from '../../support/server-process.ts';
-import { waitUntil } from '../../support/wait-until.ts';
+import { acquireSpotWriteLock, waitForLockQueue } from '../../support/write-lock.ts';
 import {
   BENCH,
   createNode,
@@ -33,32 +32,16 @@ async function writePbfFile(elements) {
   return fixture.writeInputFile(encodePbf(elements));
 }
 
-/** Resolves, once the spot write lock is held, to a function that releases it. */
-async function acquireSpotWriteLock() {
-  const client = await fixture.backend.database.pool.connect();
-  await client.query('SELECT pg_advisory_lock($1)', [ADVISORY_LOCKS.spotWrite]);
-  return () => client.release(true);
-}
-
-function waitForLockQueue(expectedLength: number) {
-  return waitUntil(`${expectedLength} sessions wait for an advisory lock`, async () => {
-    const { rowCount } = await fixture.backend.database.pool.query(
-      `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'advisory'`,
-    );
-    return rowCount === expectedLength;
-  });
-}
-
 /** Starts an import of MANY_NODES and blocks it before its second batch. Locks are granted in order. */
 async function pauseImportAfterFirstBatch() {
-  const releaseFirstLock = await acquireSpotWriteLock();
+  const releaseFirstLock = await acquireSpotWriteLock(fixture.backend);
   const importProcess = startImport(await writePbfFile(MANY_NODES));
-  await waitForLockQueue(1);
-  const secondLock = acquireSpotWriteLock();
-  await waitForLockQueue(2);
+  await waitForLockQueue(fixture.backend, 1);
+  const secondLock = acquireSpotWriteLock(fixture.backend);
+  await waitForLockQueue(fixture.backend, 2);
   releaseFirstLock();
   const resumeImport = await secondLock;
-  await waitForLockQueue(1);
+  await waitForLockQueue(fixture.backend, 1);
   return { ...importProcess, resumeImport };
 }
 
@@ -125,7 +108,7 @@ describe('the import command', () => {
       type: 'bin',
       ...getPosition(60 * BATCH_SIZE),
     });
-    await waitForLockQueue(2);
+    await waitForLockQueue(fixture.backend, 2);
 
     resumeImport();
     await creation;

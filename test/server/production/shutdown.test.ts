@@ -1,10 +1,11 @@
 import { afterAll, expect, test } from 'vitest';
 
 import { prepareBackend } from '../../support/backend.ts';
-import { createOwnedSpot } from '../../support/factories.ts';
+import { createModerator, createOwnedSpot, createReports } from '../../support/factories.ts';
 import { listReferencedFiles } from '../../support/media-files.ts';
 import { startPartialUpload } from '../../support/uploads.ts';
 import { waitUntil } from '../../support/wait-until.ts';
+import { acquireSpotWriteLock, waitForLockQueue } from '../../support/write-lock.ts';
 import {
   isConnectionError,
   listLostWrites,
@@ -20,20 +21,43 @@ async function startUpload() {
   return startPartialUpload(backend, owner, spot.id);
 }
 
-test('after SIGTERM the server finishes a request in flight and exits with code 0', async () => {
-  const server = await backend.startServer();
-  const upload = await startUpload();
-
-  const exit = server.stop('SIGTERM');
-  await waitUntil('the server refuses new connections', () =>
+function waitUntilConnectionsAreRefused() {
+  return waitUntil('the server refuses new connections', () =>
     backend
       .request()
       .get('/health')
       .then(() => false, isConnectionError),
   );
+}
+
+test('after SIGTERM the server finishes a request in flight and exits with code 0', async () => {
+  const server = await backend.startServer();
+  const upload = await startUpload();
+
+  const exit = server.stop('SIGTERM');
+  await waitUntilConnectionsAreRefused();
 
   expect(await upload.finish()).toBe(201);
   expect(await exit).toMatchObject({ exitCode: 0 });
+});
+
+test('a report in flight at SIGTERM still mails the moderators', async () => {
+  const server = await backend.startServer();
+  const moderator = await createModerator(backend);
+  const { spot } = await createOwnedSpot(backend);
+  await createReports(backend, spot, 2);
+  const releaseLock = await acquireSpotWriteLock(backend);
+  const thirdReport = createReports(backend, spot, 1);
+  await waitForLockQueue(backend, 1);
+
+  const exit = server.stop('SIGTERM');
+  await waitUntilConnectionsAreRefused();
+  releaseLock();
+  await Promise.all([thirdReport, exit]);
+
+  expect(await backend.mailbox.readMail(moderator.email)).toMatchObject({
+    subject: 'A spot was hidden after reports',
+  });
 });
 
 test('after SHUTDOWN_TIMEOUT_MS the server disconnects a stalled client and exits', async () => {

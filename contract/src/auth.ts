@@ -30,7 +30,8 @@ export const emailSchema = z
   .trim()
   .toLowerCase()
   .max(LIMITS.emailLength)
-  .refine(isEmailAddress, 'must be an email address');
+  .refine(isEmailAddress, 'must be an email address')
+  .meta({ format: 'idn-email' });
 
 /** Checks the form only. The server checks the numbering plan and converts to E.164. */
 export const phoneSchema = z

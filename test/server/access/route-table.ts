@@ -1,7 +1,8 @@
 import * as contract from '@gingham/contract';
 import type { ZodType } from 'zod';
 
-import { createImage, DEFAULT_POSITION } from '../../support/factories.ts';
+import { DEFAULT_POSITION } from '../../support/factories.ts';
+import { SMALL_JPEG } from '../../support/uploads.ts';
 
 /** Requests are sent in this order. The owner is last, because only the owner can delete the spot. */
 export const ROLES = ['visitor', 'stranger', 'moderator', 'owner'] as const;
@@ -120,7 +121,7 @@ export const ROUTE_TABLE: Record<string, RouteCase> = {
   'POST /spots/{id}/photos': {
     expected: allowOwner(201),
     schema: contract.photoSchema,
-    file: await createImage().jpeg().toBuffer(),
+    file: SMALL_JPEG,
   },
   'GET /photos/{id}': { expected: READ_STATUS_CODES },
   'DELETE /photos/{id}': { expected: allowOwner(204) },

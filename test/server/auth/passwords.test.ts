@@ -4,6 +4,7 @@ import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { expectApiError, expectRetryAfter } from '../../support/api-calls.ts';
 import { startBackend } from '../../support/backend.ts';
 import { runConcurrently } from '../../support/concurrency.ts';
+import { waitForLockQueue } from '../../support/database-locks.ts';
 import {
   createSession,
   createUser,
@@ -11,7 +12,6 @@ import {
   type TestUser,
 } from '../../support/factories.ts';
 import { createSignInClient, type SignInClient } from '../../support/sign-in-client.ts';
-import { waitUntil } from '../../support/wait-until.ts';
 
 const PASSWORD = 'lemonade in june';
 const NEW_PASSWORD = 'strawberries in july';
@@ -85,12 +85,7 @@ describe('signing in', () => {
     await connection.query("UPDATE users SET password_hash = 'replaced' WHERE id = $1", [id]);
 
     const pendingResponse = Promise.resolve(client.submitPassword(email, PASSWORD));
-    await waitUntil('the sign-in waits for the row lock', async () => {
-      const { rowCount } = await pool.query(
-        "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
-      );
-      return rowCount > 0;
-    });
+    await waitForLockQueue(backend, 1);
     await connection.query('COMMIT');
 
     expectApiError(await pendingResponse, 401, 'invalid_credentials');

@@ -1,10 +1,10 @@
 import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { BATCH_SIZE } from '../../../server/src/import/plan.ts';
+import { acquireSpotWriteLock, waitForLockQueue } from '../../support/database-locks.ts';
 import { createSpot, createUser } from '../../support/factories.ts';
 import { encodePbf } from '../../support/osm-files.ts';
 import { spawnNode } from '../../support/server-process.ts';
-import { acquireSpotWriteLock, waitForLockQueue } from '../../support/write-lock.ts';
 import {
   BENCH,
   createNode,

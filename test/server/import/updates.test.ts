@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
+import { reviewSpot } from '../../support/api-calls.ts';
 import { createModerator, createReports, createSpot, createUser } from '../../support/factories.ts';
 import { encodePbf } from '../../support/osm-files.ts';
 import {
@@ -28,8 +29,7 @@ async function addFavourite(spot) {
 }
 
 async function hideAsModerator(spot) {
-  const moderator = await createModerator(fixture.backend);
-  await fixture.backend.request(moderator).post(`/spots/${spot.id}/hide`).expect(200);
+  await reviewSpot(fixture.backend, await createModerator(fixture.backend), spot, 'hide');
 }
 
 async function addCommunitySpot(type, northM: number) {

@@ -1,11 +1,11 @@
 import { afterAll, expect, test } from 'vitest';
 
 import { prepareBackend } from '../../support/backend.ts';
+import { acquireSpotWriteLock, waitForLockQueue } from '../../support/database-locks.ts';
 import { createModerator, createOwnedSpot, createReports } from '../../support/factories.ts';
 import { listReferencedFiles } from '../../support/media-files.ts';
 import { startPartialUpload } from '../../support/uploads.ts';
 import { waitUntil } from '../../support/wait-until.ts';
-import { acquireSpotWriteLock, waitForLockQueue } from '../../support/write-lock.ts';
 import {
   isConnectionError,
   listLostWrites,

@@ -10,9 +10,9 @@ export async function acquireSpotWriteLock(backend: Backend) {
 }
 
 export function waitForLockQueue(backend: Backend, expectedLength: number) {
-  return waitUntil(`${expectedLength} sessions wait for an advisory lock`, async () => {
+  return waitUntil(`${expectedLength} sessions wait for a lock`, async () => {
     const { rowCount } = await backend.database.pool.query(
-      `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'advisory'`,
+      `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
     );
     return rowCount === expectedLength;
   });

@@ -5,15 +5,16 @@ import { DisplayNameForm } from '@/components/account/DisplayNameForm';
 import { NavigationHeader } from '@/components/layout/NavigationHeader';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
-import type { RootScreenProps } from '@/types/navigation.types';
+import { useOwnRoute } from '@/hooks/useOwnRoute';
 
-export function DisplayNameScreen({ navigation }: RootScreenProps<'DisplayName'>): ReactNode {
+export function DisplayNameScreen(): ReactNode {
   const { t } = useTranslation();
+  const { closeScreen } = useOwnRoute();
   return (
     <Screen>
       <NavigationHeader title={t('displayName.title')} />
       <ScrollBody reachesBottomEdge>
-        <DisplayNameForm onSaved={navigation.goBack} />
+        <DisplayNameForm onSaved={closeScreen} />
       </ScrollBody>
     </Screen>
   );

@@ -9,14 +9,15 @@ import { GinghamPattern } from '@/components/common/GinghamPattern';
 import { KeyboardFrame } from '@/components/layout/KeyboardFrame';
 import { IconButton } from '@/components/ui/IconButton';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
+import { useOwnRoute } from '@/hooks/useOwnRoute';
 import { useSessionStore } from '@/stores/session.store';
-import type { RootScreenProps } from '@/types/navigation.types';
 
 /** In points per unit of text scale. Below it, the logo would push the form off the screen. */
 const MIN_HEIGHT_FOR_LOGO = 640;
 
-export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactNode {
+export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
+  const { closeScreen } = useOwnRoute();
   const insets = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
   const showsLogo = !useIsKeyboardVisible() && height / fontScale >= MIN_HEIGHT_FOR_LOGO;
@@ -42,12 +43,12 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactNo
               variant="floating"
               icon="close"
               label={t('common.close')}
-              onPress={navigation.goBack}
+              onPress={closeScreen}
             />
           </View>
         </View>
         <View className="-mt-7 gap-4 rounded-t-xl bg-background p-6">
-          <SignInFlow onFinished={navigation.goBack} />
+          <SignInFlow onFinished={closeScreen} />
         </View>
       </ScrollView>
     </KeyboardFrame>

@@ -30,9 +30,7 @@ export function ExploreScreen(): ReactNode {
   useAndroidBack(selection.isListOpen || selectedSpot !== undefined, clearSelection);
 
   const visibleSpots = spots.filter((spot) => isInBounds(spot, viewport.bounds));
-  const listedSpots = visibleSpots.filter(
-    ({ id }) => selection.clusterSpotIds?.includes(id) ?? true,
-  );
+  const clusterSpots = visibleSpots.filter(({ id }) => selection.clusterSpotIds?.includes(id));
   const isEmpty = loadState === 'ready' && visibleSpots.length === 0 && !isTruncated;
 
   return (
@@ -43,7 +41,7 @@ export function ExploreScreen(): ReactNode {
         initialCamera={camera.initialCamera}
         bottomInset={listHeight}
         onCameraIdle={camera.handleCameraIdle}
-        onGestureStart={camera.cancelAutoCenter}
+        onGestureStart={camera.handleGestureStart}
         onPress={clearSelection}
       >
         <SpotMarkers
@@ -70,7 +68,7 @@ export function ExploreScreen(): ReactNode {
         )}
       </View>
       <SpotListSheet
-        spots={listedSpots}
+        spots={clusterSpots.length > 0 ? clusterSpots : visibleSpots}
         mapCenter={viewport.center}
         loadState={loadState}
         snapIndex={selection.snapIndex}

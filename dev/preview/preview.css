@@ -21,3 +21,8 @@
 img {
   -webkit-user-drag: none;
 }
+
+/* Like Google's logo on a phone, the attribution ignores the text size. */
+#root .leaflet-control-attribution {
+  font-size: 11px;
+}

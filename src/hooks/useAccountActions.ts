@@ -7,13 +7,16 @@ import { triggerHaptic } from '@/services/haptics.service';
 import { showToast } from '@/services/toast.service';
 import { useDraftsStore } from '@/stores/drafts.store';
 
+import { useCurrentUser } from './useCurrentUser';
 import { useWriteAction, type WriteAction } from './useWriteAction';
 
 /** Signing out deletes drafts, so it asks first if there is one. */
 export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation();
+  const user = useCurrentUser();
   return async () => {
-    const hasDraft = useDraftsStore.getState().drafts.some(({ isModified }) => isModified);
+    const { drafts } = useDraftsStore.getState();
+    const hasDraft = drafts.some(({ userId, isModified }) => userId === user?.id && isModified);
     const text = { title: t('profile.signOutQuestion'), message: t('profile.signOutMessage') };
     if (!hasDraft || (await confirmDestructiveAction(text, t('profile.signOut')))) await signOut();
   };

@@ -1,5 +1,5 @@
 import type { SpotFields } from '@gingham/contract';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { publishDraft, type UploadProgress } from '@/services/draft-publishing.service';
 import { findDraft } from '@/services/drafts.service';
@@ -7,13 +7,18 @@ import { restartQueries, SPOT_LISTS_KEY } from '@/services/query-client';
 
 import { useWriteAction, type WriteAction } from './useWriteAction';
 
+interface PublishRequest {
+  fields: SpotFields;
+  signal: AbortSignal;
+}
+
 interface DraftPublishingOptions {
   spotId: string;
   onPublished: (fields: SpotFields) => void;
   onRetry: () => void;
 }
 
-interface DraftPublishing extends WriteAction<SpotFields> {
+interface DraftPublishing extends WriteAction<PublishRequest> {
   /** The upload in progress, if any. */
   uploadProgress: UploadProgress | null;
 }
@@ -24,14 +29,10 @@ export function useDraftPublishing({
   onRetry,
 }: DraftPublishingOptions): DraftPublishing {
   const [uploadProgress, setUploadProgress] = useState<UploadProgress | null>(null);
-  const abortControllerRef = useRef<AbortController>(null);
-  useEffect(() => () => abortControllerRef.current?.abort(), []);
 
-  async function publishFields(fields: SpotFields): Promise<void> {
+  async function publishFields({ fields, signal }: PublishRequest): Promise<void> {
     const draft = findDraft(spotId);
     if (!draft) throw new Error(`No draft exists for spotId ${spotId}`);
-    abortControllerRef.current = new AbortController();
-    const { signal } = abortControllerRef.current;
     try {
       await publishDraft(draft, fields, { signal, onProgress: setUploadProgress });
     } finally {
@@ -40,14 +41,10 @@ export function useDraftPublishing({
     }
   }
 
-  const isFormClosed = (): boolean => abortControllerRef.current?.signal.aborted ?? false;
   const action = useWriteAction({
     signInReason: 'addSpot',
     write: publishFields,
-    onSuccess: (_result, fields) => {
-      if (!isFormClosed()) onPublished(fields);
-    },
-    onError: isFormClosed,
+    onSuccess: (_result, { fields }) => onPublished(fields),
     onRetry,
   });
 

@@ -13,7 +13,7 @@ import { useRootNavigation } from './useRootNavigation';
 
 interface DuplicateCheck {
   /** Resolves to true if the form may go on. */
-  checkForDuplicate: (fields: SpotFields) => Promise<boolean>;
+  checkForDuplicate: (fields: SpotFields, signal: AbortSignal) => Promise<boolean>;
   isChecking: boolean;
 }
 
@@ -23,13 +23,16 @@ export function useDuplicateCheck(draft: SpotDraft): DuplicateCheck {
   const blockedUserIds = useBlockedUserIds();
   const acceptedKeyRef = useRef<string>(null);
   const { mutateAsync: fetchNeighbours, isPending } = useMutation({
-    mutationFn: ({ type, lat, lng }: SpotFields) =>
-      fetchSpots({
-        ...EMPTY_SPOT_FILTERS,
-        types: [type],
-        circle: { center: { lat, lng }, radiusM: LIMITS.duplicateRadiusM },
-        limit: LIMITS.spotsPerQuery,
-      }),
+    mutationFn: ({ type, lat, lng, signal }: SpotFields & { signal: AbortSignal }) =>
+      fetchSpots(
+        {
+          ...EMPTY_SPOT_FILTERS,
+          types: [type],
+          circle: { center: { lat, lng }, radiusM: LIMITS.duplicateRadiusM },
+          limit: LIMITS.spotsPerQuery,
+        },
+        signal,
+      ),
   });
 
   async function warnAboutDuplicate(spotId: string): Promise<boolean> {
@@ -44,15 +47,15 @@ export function useDuplicateCheck(draft: SpotDraft): DuplicateCheck {
     return choice === 'add';
   }
 
-  async function checkForDuplicate(fields: SpotFields): Promise<boolean> {
+  async function checkForDuplicate(fields: SpotFields, signal: AbortSignal): Promise<boolean> {
     const key = `${fields.type}@${fields.lat},${fields.lng}`;
-    const isNewSpot = draft.mode === 'create' && !draft.isPublished;
+    const isNewSpot = draft.mode === 'create' && draft.publishState !== 'published';
     if (!isNewSpot || acceptedKeyRef.current === key || useNetworkStore.getState().isOffline)
       return true;
 
     // The warning is advice, so a failed check does not stop the form. Saving checks again.
-    const neighbours = await fetchNeighbours(fields).catch(() => null);
-    if (!neighbours) return true;
+    const neighbours = await fetchNeighbours({ ...fields, signal }).catch(() => null);
+    if (!neighbours) return !signal.aborted;
     const duplicate = neighbours.items.find(
       ({ id, ownerId }) => id !== draft.spotId && !blockedUserIds.has(ownerId),
     );

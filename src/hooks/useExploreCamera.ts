@@ -6,7 +6,7 @@ import { APP_CONFIG } from '@/constants/app-config';
 import { ZOOM } from '@/constants/map';
 import type { MapHandle } from '@/platform/platform';
 import { locateDevice } from '@/services/location.service';
-import { listCacheEntries } from '@/services/spot-cache.service';
+import { listCacheEntries, partitionByPinned } from '@/services/spot-cache.service';
 import { requestCameraMove, useExploreStore } from '@/stores/explore.store';
 import { useLocationStore } from '@/stores/location.store';
 import { useNetworkStore } from '@/stores/network.store';
@@ -19,11 +19,13 @@ export interface ExploreCamera {
   viewport: MapViewport;
   centerOnDevice: () => Promise<void>;
   handleCameraIdle: (viewport: MapViewport) => void;
-  cancelAutoCenter: () => void;
+  handleGestureStart: () => void;
 }
 
 function getInitialCamera(): MapCamera {
-  const newestCachedSpot = listCacheEntries().at(-1)?.spot;
+  // Pinned spots are refreshed in the background, so the others tell better where the user last was.
+  const { pinned, unpinned } = partitionByPinned(listCacheEntries());
+  const newestCachedSpot = [...pinned, ...unpinned].at(-1)?.spot;
   const { lat, lng } =
     useNetworkStore.getState().isOffline && newestCachedSpot
       ? newestCachedSpot
@@ -33,7 +35,8 @@ function getInitialCamera(): MapCamera {
 
 export function useExploreCamera(): ExploreCamera {
   const mapRef = useRef<MapHandle>(null);
-  const shouldAutoCenterRef = useRef(true);
+  /** Counts gestures and requested moves, so that a position that arrives late can yield to them. */
+  const moveCountRef = useRef(0);
   const [initialCamera] = useState(getInitialCamera);
   // The native map need not report a first viewport, so the first query uses an estimate.
   const [viewport, setViewport] = useState<MapViewport>(() => ({
@@ -46,22 +49,23 @@ export function useExploreCamera(): ExploreCamera {
 
   // The first position centres the map, unless something has moved the camera before it arrives.
   useEffect(() => {
-    if (!position || !shouldAutoCenterRef.current || useExploreStore.getState().requestedCamera)
-      return;
+    if (!position || moveCountRef.current > 0 || useExploreStore.getState().requestedCamera) return;
     requestCameraMove({ center: position, zoom: ZOOM.street });
   }, [position]);
 
   // A map under another screen may be detached, so a move waits until Explore is focused.
   useEffect(() => {
     if (!requestedCamera || !isFocused) return;
-    shouldAutoCenterRef.current = false;
+    moveCountRef.current += 1;
     mapRef.current?.moveCamera(requestedCamera);
     useExploreStore.setState({ requestedCamera: null });
   }, [requestedCamera, isFocused]);
 
   async function centerOnDevice(): Promise<void> {
+    const initialMoveCount = moveCountRef.current;
     const center = await locateDevice();
-    if (center) requestCameraMove({ center, zoom: Math.max(viewport.zoom, ZOOM.street) });
+    if (!center || moveCountRef.current !== initialMoveCount) return;
+    requestCameraMove({ center, zoom: Math.max(viewport.zoom, ZOOM.street) });
   }
 
   function handleCameraIdle(idleViewport: MapViewport): void {
@@ -69,9 +73,9 @@ export function useExploreCamera(): ExploreCamera {
     useExploreStore.setState({ center: idleViewport.center });
   }
 
-  function cancelAutoCenter(): void {
-    shouldAutoCenterRef.current = false;
+  function handleGestureStart(): void {
+    moveCountRef.current += 1;
   }
 
-  return { mapRef, initialCamera, viewport, centerOnDevice, handleCameraIdle, cancelAutoCenter };
+  return { mapRef, initialCamera, viewport, centerOnDevice, handleCameraIdle, handleGestureStart };
 }

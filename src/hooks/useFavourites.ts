@@ -1,4 +1,4 @@
-import type { Favourite } from '@gingham/contract';
+import type { Spot } from '@gingham/contract';
 import { useMutationState, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,6 +21,11 @@ import { useCurrentUser } from './useCurrentUser';
 import { useWriteAction, type WriteAction } from './useWriteAction';
 
 const FAVOURITES_KEY = 'favourites';
+
+export interface FavouriteItem extends FavouriteReference {
+  /** Undefined if the spot was removed or is not cached. */
+  spot: Spot | undefined;
+}
 
 export function useFavouritesQuery(): UseQueryResult<FavouriteReference[]> {
   const user = useCurrentUser();
@@ -59,19 +64,17 @@ export function useIsFavourite(spotId: string): boolean {
 }
 
 /** Newest first, without pending removals and without blocked authors' spots. */
-export function useFavourites(): Favourite[] {
+export function useFavourites(): FavouriteItem[] {
   const references = useFavouritesStore((state) => state.favourites);
   const entries = useSpotCacheStore((state) => state.entries);
   const blockedUserIds = useBlockedUserIds();
   const pendingChanges = usePendingChanges();
-  const userId = useCurrentUser()?.id;
 
   return references.flatMap((reference) => {
     const spot = entries.get(reference.spotId)?.spot;
     if (pendingChanges.get(reference.spotId) === false) return [];
     if (spot && blockedUserIds.has(spot.ownerId)) return [];
-    const isAvailable = spot && (spot.status === 'active' || spot.ownerId === userId);
-    return [{ ...reference, spot: isAvailable ? spot : null }];
+    return [{ ...reference, spot: reference.isRemoved ? undefined : spot }];
   });
 }
 
@@ -90,10 +93,10 @@ export function useChangeFavourite<Change extends FavouriteChange = FavouriteCha
 }
 
 /** Removes a favourite from the list and offers Undo, if its spot still exists. */
-export function useRemoveFavourite(): (favourite: Favourite) => void {
+export function useRemoveFavourite(): (favourite: FavouriteItem) => void {
   const { t } = useTranslation();
   const restoration = useChangeFavourite();
-  const removal = useChangeFavourite<FavouriteChange & Favourite>(({ spotId, spot }) => {
+  const removal = useChangeFavourite<FavouriteChange & FavouriteItem>(({ spotId, isRemoved }) => {
     const undoAction = {
       label: t('favourites.undo'),
       onPress: () => restoration.run({ spotId, isFavourite: true }),
@@ -101,7 +104,7 @@ export function useRemoveFavourite(): (favourite: Favourite) => void {
     showToast({
       tone: 'success',
       message: t('favourites.removed'),
-      action: spot ? undoAction : undefined,
+      action: isRemoved ? undefined : undoAction,
     });
   });
   return (favourite) => {

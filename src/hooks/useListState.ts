@@ -6,12 +6,6 @@ import type { LoadState } from '@/types/load-state.types';
 
 import { useLoadState } from './useLoadState';
 
-export const CURSOR_PAGINATION = {
-  initialPageParam: undefined as string | undefined,
-  getNextPageParam: <Page extends { nextCursor: string | null }>(lastPage: Page): string | null =>
-    lastPage.nextCursor,
-};
-
 export interface ListState<Item> {
   items: Item[];
   loadState: LoadState;

@@ -9,11 +9,11 @@ import {
   reviewSpot,
   setSuspension,
 } from '@/services/moderation.service';
-import { restartQueries, SPOT_LISTS_KEY } from '@/services/query-client';
+import { CURSOR_PAGINATION, restartQueries, SPOT_LISTS_KEY } from '@/services/query-client';
 import { showToast } from '@/services/toast.service';
 
 import { useCurrentUser } from './useCurrentUser';
-import { CURSOR_PAGINATION, type ListState, useListState } from './useListState';
+import { type ListState, useListState } from './useListState';
 import { useWriteAction, type WriteAction } from './useWriteAction';
 
 export type ModerationAction = ReviewAction | 'suspend' | 'liftSuspension';

@@ -5,12 +5,12 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 
-import { SPOT_LISTS_KEY } from '@/services/query-client';
+import { CURSOR_PAGINATION, SPOT_LISTS_KEY } from '@/services/query-client';
 import { fetchOwnSpotPage } from '@/services/spots.service';
 
 import { useCachedSpots } from './useCachedSpots';
 import { useCurrentUser } from './useCurrentUser';
-import { CURSOR_PAGINATION, type ListState, useListState } from './useListState';
+import { type ListState, useListState } from './useListState';
 
 export function useOwnSpotsQuery(): UseInfiniteQueryResult<InfiniteData<SpotPage>> {
   const user = useCurrentUser();

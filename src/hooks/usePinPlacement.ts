@@ -1,5 +1,5 @@
 import { type Coordinates, LIMITS, type SpotFields } from '@gingham/contract';
-import { type RefObject, useRef, useState } from 'react';
+import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 
 import { ZOOM } from '@/constants/map';
@@ -8,6 +8,8 @@ import { locateDevice } from '@/services/location.service';
 import { useLocationStore } from '@/stores/location.store';
 import type { MapCamera, MapViewport } from '@/types/map.types';
 import { formatCoordinates, parseCoordinates } from '@/utils/coordinates-text';
+
+import { useAbortSignal } from './useAbortSignal';
 
 /** Beyond twice the duplicate radius, a position is too vague to identify one bench. */
 const MAX_PRECISE_ACCURACY_M = 2 * LIMITS.duplicateRadiusM;
@@ -27,7 +29,7 @@ interface PinPlacement {
 }
 
 /** Sets the form's position from the map, from the device or from typed coordinates. */
-export function usePinPlacement(): PinPlacement {
+export function usePinPlacement(isUntouchedNewSpot: boolean): PinPlacement {
   const { getValues, setValue } = useFormContext<SpotFields>();
   const mapRef = useRef<MapHandle>(null);
   const [camera] = useState({
@@ -37,6 +39,7 @@ export function usePinPlacement(): PinPlacement {
   const [coordinatesText, setCoordinatesText] = useState(formatCoordinates(camera.center));
   const [isDragging, setIsDragging] = useState(false);
   const accuracyM = useLocationStore((state) => state.position?.accuracyM ?? 0);
+  const { getSignal, abortPendingWork: cancelLocating } = useAbortSignal();
   const hasInvalidText = parseCoordinates(coordinatesText) === null;
 
   function setPosition({ lat, lng }: Coordinates): void {
@@ -50,6 +53,7 @@ export function usePinPlacement(): PinPlacement {
   }
 
   function handleTextChange(text: string): void {
+    cancelLocating();
     setCoordinatesText(text);
     const coordinates = parseCoordinates(text);
     if (coordinates) movePin(coordinates);
@@ -63,12 +67,33 @@ export function usePinPlacement(): PinPlacement {
     setCoordinatesText(formatCoordinates(center));
   }
 
-  async function moveToDevice(): Promise<void> {
-    const position = await locateDevice({ needsFreshFix: true });
-    if (!position) return;
+  function handleGestureStart(): void {
+    cancelLocating();
+    setIsDragging(true);
+  }
+
+  function showDevicePosition(position: Coordinates): void {
     movePin(position);
     setCoordinatesText(formatCoordinates(position));
   }
+
+  async function moveToDevice(): Promise<void> {
+    const signal = getSignal();
+    const position = await locateDevice({ needsFreshFix: true });
+    if (position && !signal.aborted) showDevicePosition(position);
+  }
+
+  // The form may open before the first fix, which is then the pin's default.
+  const handleFirstFix = useEffectEvent((position: Coordinates) => {
+    if (isUntouchedNewSpot && !isDragging) showDevicePosition(position);
+  });
+  useEffect(
+    () =>
+      useLocationStore.subscribe(({ position }, previousState) => {
+        if (position && !previousState.position) handleFirstFix(position);
+      }),
+    [],
+  );
 
   return {
     mapRef,
@@ -78,7 +103,7 @@ export function usePinPlacement(): PinPlacement {
     isSettled: !isDragging && !hasInvalidText,
     isPositionImprecise: accuracyM > MAX_PRECISE_ACCURACY_M,
     handleTextChange,
-    handleGestureStart: () => setIsDragging(true),
+    handleGestureStart,
     handleCameraIdle,
     moveToDevice,
   };

@@ -12,11 +12,12 @@ import { requestCameraMove, selectSpot } from '@/stores/explore.store';
 import { resetFilters } from '@/stores/filters.store';
 import { FORM_STEPS, type SpotDraft } from '@/types/draft.types';
 
+import { useAbortSignal } from './useAbortSignal';
 import { useAndroidBack } from './useAndroidBack';
 import { useDraftForm } from './useDraftForm';
 import { useDraftPublishing } from './useDraftPublishing';
 import { useDuplicateCheck } from './useDuplicateCheck';
-import { useRootNavigation } from './useRootNavigation';
+import { useOwnRoute } from './useOwnRoute';
 
 interface SpotFormController {
   form: UseFormReturn<SpotFields>;
@@ -28,7 +29,7 @@ interface SpotFormController {
   closeForm: () => Promise<void>;
 }
 
-/** Makes sure that Explore shows the spot, whatever its view and filters were. */
+/** Moves Explore to the spot. A new spot also clears the filters, which might exclude it. */
 function revealOnMap({ spotId, mode }: SpotDraft, { lat, lng }: SpotFields): void {
   if (mode === 'create') resetFilters();
   requestCameraMove({ center: { lat, lng }, zoom: ZOOM.spot });
@@ -37,7 +38,8 @@ function revealOnMap({ spotId, mode }: SpotDraft, { lat, lng }: SpotFields): voi
 
 export function useSpotForm(draft: SpotDraft): SpotFormController {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
+  const { closeScreen, replaceWithSpotDetail } = useOwnRoute();
+  const { getSignal, abortPendingWork } = useAbortSignal();
   const { spotId } = draft;
   const stepIndex = FORM_STEPS.indexOf(draft.step);
   const form = useDraftForm(draft);
@@ -53,27 +55,28 @@ export function useSpotForm(draft: SpotDraft): SpotFormController {
   async function goToNextStep(): Promise<void> {
     if (draft.step === 'details') {
       const isValid = await form.trigger();
-      if (!isValid || !(await checkForDuplicate(form.getValues()))) return;
+      if (!isValid || !(await checkForDuplicate(form.getValues(), getSignal()))) return;
     }
     moveStep(1);
   }
 
   function saveSpot(): void {
+    const signal = getSignal();
     void form.handleSubmit(async (fields) => {
-      if (await checkForDuplicate(fields)) publishing.run(fields);
+      if (await checkForDuplicate(fields, signal)) publishing.run({ fields, signal });
     })();
   }
 
   function openSavedSpot(fields: SpotFields): void {
     triggerHaptic();
     revealOnMap(draft, fields);
-    // Returns to the detail screen that opened the form, or else replaces the form with one.
-    navigation.popTo('SpotDetail', { spotId });
+    replaceWithSpotDetail(spotId);
     discardDraft(spotId);
   }
 
   async function closeForm(): Promise<void> {
-    const message = t(draft.isPublished ? 'draft.leavePublishedMessage' : 'draft.leaveMessage');
+    abortPendingWork();
+    const message = t(`draft.leaveMessages.${draft.publishState}`);
     const choice = draft.isModified
       ? await askChoice(
           { title: t('draft.leaveQuestion'), message, cancelLabel: t('draft.keepEditing') },
@@ -84,7 +87,7 @@ export function useSpotForm(draft: SpotDraft): SpotFormController {
         )
       : 'discard';
     if (choice === null) return;
-    navigation.goBack();
+    closeScreen();
     if (choice === 'discard') discardDraft(spotId);
   }
 

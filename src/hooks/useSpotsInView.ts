@@ -1,12 +1,14 @@
 import {
   type Bounds,
+  type Coordinates,
+  getDistanceM,
   LIMITS,
   matchesSpotQuery,
   type Spot,
   type SpotQuery,
 } from '@gingham/contract';
-import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
 import { useDebounce } from 'use-debounce';
 
 import { OVERSCAN_FACTOR, VIEW_DEBOUNCE_MS } from '@/constants/map';
@@ -16,12 +18,15 @@ import { useExploreStore } from '@/stores/explore.store';
 import { useLocationStore } from '@/stores/location.store';
 import { useNetworkStore } from '@/stores/network.store';
 import type { LoadState } from '@/types/load-state.types';
+import type { FilterState } from '@/utils/filters';
 import { scaleBounds } from '@/utils/map-bounds';
 
 import { useActiveFilters } from './useActiveFilters';
 import { useCachedSpots } from './useCachedSpots';
 import { useCurrentUser } from './useCurrentUser';
 import { useLoadState } from './useLoadState';
+
+const NEARBY_CENTER_TOLERANCE_M = 50;
 
 interface SpotsInView {
   /** Includes spots slightly outside the view. */
@@ -32,43 +37,64 @@ interface SpotsInView {
   isTruncated: boolean;
 }
 
-function useSpotQuery(viewBounds: Bounds): SpotQuery {
-  const { nearbyRadiusKm, ...filters } = useActiveFilters();
+/** The device's position, held until it has moved enough to be worth a new request. */
+function useNearbyCenter(): Coordinates | null {
   const position = useLocationStore((state) => state.position);
-  const circle =
-    position && nearbyRadiusKm
-      ? { center: { lat: position.lat, lng: position.lng }, radiusM: nearbyRadiusKm * 1000 }
-      : undefined;
+  const [center, setCenter] = useState(position);
+  const isCloseToCenter =
+    position && center && getDistanceM(position, center) < NEARBY_CENTER_TOLERANCE_M;
+  if (position !== center && !isCloseToCenter) setCenter(position);
+  return center;
+}
+
+function buildSpotQuery(
+  viewBounds: Bounds,
+  { nearbyRadiusKm, ...filters }: FilterState,
+  center: Coordinates | null,
+): SpotQuery {
   return {
     ...filters,
     bounds: scaleBounds(viewBounds, OVERSCAN_FACTOR),
-    circle,
+    circle: center && nearbyRadiusKm ? { center, radiusM: nearbyRadiusKm * 1000 } : undefined,
     limit: LIMITS.spotsPerQuery,
   };
 }
 
+/** Keeps the spots of the latest response, and fills up with the most recently cached others. */
+function capSpots(matches: Spot[], responseSpotIds: ReadonlySet<string> | undefined): Spot[] {
+  const isInResponse = ({ id }: Spot): boolean => responseSpotIds?.has(id) ?? false;
+  const otherSpots = matches.filter((spot) => !isInResponse(spot));
+  return [...otherSpots, ...matches.filter(isInResponse)].slice(-LIMITS.spotsPerQuery);
+}
+
 /**
- * The map always shows the most recently cached matches. After a response those are the response;
- * before it, after a failure and offline they are whatever was seen earlier.
+ * The map always shows cached matches. After a response those are the response; before it, after a
+ * failure and offline they are whatever was seen earlier.
  */
 export function useSpotsInView(bounds: Bounds): SpotsInView {
   const user = useCurrentUser();
+  const filters = useActiveFilters();
+  const nearbyCenter = useNearbyCenter();
   const isOffline = useNetworkStore((state) => state.isOffline);
   const [settledBounds] = useDebounce(bounds, VIEW_DEBOUNCE_MS);
-  const settledQuery = useSpotQuery(settledBounds);
+  const settledQuery = buildSpotQuery(settledBounds, filters, nearbyCenter);
   const request = useQuery({
     queryKey: [SPOT_LISTS_KEY, 'view', user?.id, settledQuery],
-    queryFn: async ({ signal }) => ({
-      truncated: (await fetchSpots(settledQuery, signal)).truncated,
-    }),
+    queryFn: async ({ signal }) => {
+      const { items, truncated } = await fetchSpots(settledQuery, signal);
+      return { spotIds: new Set(items.map(({ id }) => id)), truncated };
+    },
+    placeholderData: keepPreviousData,
     gcTime: 0,
   });
 
-  const currentQuery = useSpotQuery(bounds);
+  const currentQuery = buildSpotQuery(bounds, filters, nearbyCenter);
   const matches = useCachedSpots((spot) => matchesSpotQuery(spot, currentQuery));
-  const spots = useMemo(() => matches.slice(-LIMITS.spotsPerQuery), [matches]);
+  const responseSpotIds = request.data?.spotIds;
+  const spots = useMemo(() => capSpots(matches, responseSpotIds), [matches, responseSpotIds]);
   const selectedSpotId = useExploreStore((state) => state.selectedSpotId);
-  const isCurrent = request.isSuccess && bounds === settledBounds && !isOffline;
+  const isCurrent =
+    request.isSuccess && !request.isPlaceholderData && bounds === settledBounds && !isOffline;
 
   return {
     spots,

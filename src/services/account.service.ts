@@ -4,9 +4,8 @@ import { useSessionStore } from '@/stores/session.store';
 import { hasErrorCode } from '@/utils/request-error';
 
 import { requestCode } from './auth.service';
-import { discardAllDrafts } from './drafts.service';
 import { fetchJson, httpClient } from './http-client';
-import { clearSession } from './session.service';
+import { erasePersonalData } from './session.service';
 
 export async function refreshUser(signal: AbortSignal): Promise<User> {
   const user = await fetchJson<User>('/me', { signal });
@@ -37,6 +36,5 @@ export async function setPassword(
 
 export async function deleteAccount(): Promise<void> {
   await httpClient.delete('/me');
-  discardAllDrafts();
-  await clearSession();
+  await erasePersonalData();
 }

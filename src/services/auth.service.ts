@@ -2,9 +2,8 @@ import type { AuthMethods, Login, RequestCode, SignInResult, VerifyCode } from '
 
 import { useSessionStore } from '@/stores/session.store';
 
-import { discardAllDrafts } from './drafts.service';
 import { fetchJson, formatAuthorization, httpClient } from './http-client';
-import { clearSession, startSession } from './session.service';
+import { erasePersonalData, startSession } from './session.service';
 
 export function fetchAuthMethods(): Promise<AuthMethods> {
   return fetchJson('/auth/methods');
@@ -35,6 +34,5 @@ export async function signOut(): Promise<void> {
     const headers = { Authorization: formatAuthorization(token) };
     httpClient.post('/auth/logout', undefined, { headers }).catch(() => {});
   }
-  discardAllDrafts();
-  await clearSession();
+  await erasePersonalData();
 }

@@ -3,7 +3,6 @@ import { randomUUID } from 'expo-crypto';
 
 import { i18n } from '@/i18n/i18n';
 import { getPlatform } from '@/platform/platform';
-import { hasErrorCode, RequestError } from '@/utils/request-error';
 
 import { findDraft, updateDraft } from './drafts.service';
 import { resizeToJpeg } from './photo-resize.service';
@@ -14,33 +13,37 @@ export function countFreePhotoSlots(spotId: string): number {
   return draft ? LIMITS.photosPerSpot - draft.photos.length : 0;
 }
 
-async function addDraftPhoto(spotId: string, imageUri: string): Promise<void> {
+type PhotoProblem =
+  'unsupported_image' | 'deviceStorage' | 'payload_too_large' | 'photo_limit_reached';
+
+/** Resolves to null once the photo is in the draft, or else to what prevented that. */
+async function addDraftPhoto(spotId: string, imageUri: string): Promise<PhotoProblem | null> {
+  if (countFreePhotoSlots(spotId) === 0) return 'photo_limit_reached';
+  const jpegUri = await resizeToJpeg(imageUri).catch(() => null);
+  if (jpegUri === null) return 'unsupported_image';
+
   const id = randomUUID();
-  const byteSize = await getPlatform().photoFileStore.savePhoto(id, await resizeToJpeg(imageUri));
-  if (byteSize > LIMITS.photoBytes) throw new RequestError('payload_too_large');
+  const byteSize = await getPlatform()
+    .photoFileStore.savePhoto(id, jpegUri)
+    .catch(() => null);
+  if (byteSize === null) return 'deviceStorage';
+  if (byteSize > LIMITS.photoBytes) return 'payload_too_large';
+
   updateDraft(spotId, ({ photos }) => ({
     photos: [...photos, { id, uploadState: 'pending', isLocal: true }],
     isModified: true,
   }));
+  return null;
 }
 
 /** Adds images one at a time, because each decoded image holds tens of megabytes. */
 export async function addDraftPhotos(spotId: string, imageUris: string[]): Promise<void> {
-  const freeSlotCount = countFreePhotoSlots(spotId);
-  if (imageUris.length > freeSlotCount) {
-    showToast({ tone: 'error', message: i18n.t('errors.photo_limit_reached') });
+  for (const imageUri of imageUris) {
+    const problem = await addDraftPhoto(spotId, imageUri);
+    getPlatform().photoFileStore.deleteTemporaryFile(imageUri);
+    if (problem && findDraft(spotId))
+      showToast({ tone: 'error', message: i18n.t(`errors.${problem}`) });
   }
-  for (const imageUri of imageUris.slice(0, freeSlotCount)) {
-    try {
-      await addDraftPhoto(spotId, imageUri);
-    } catch (error) {
-      const code = hasErrorCode(error, 'payload_too_large')
-        ? 'payload_too_large'
-        : 'unsupported_image';
-      showToast({ tone: 'error', message: i18n.t(`errors.${code}`) });
-    }
-  }
-  for (const imageUri of imageUris) getPlatform().photoFileStore.deleteTemporaryFile(imageUri);
 }
 
 /** Records every removed id: an upload that seemed to fail may have reached the server. */

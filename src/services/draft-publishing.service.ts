@@ -1,7 +1,8 @@
 import { LIMITS, type Photo, type Spot, type SpotFields } from '@gingham/contract';
+import { isCancel } from 'axios';
 
 import type { SpotDraft } from '@/types/draft.types';
-import { hasErrorCode } from '@/utils/request-error';
+import { hasErrorCode, isClientError } from '@/utils/request-error';
 
 import { setUploadState } from './draft-photos.service';
 import { updateDraft } from './drafts.service';
@@ -33,7 +34,7 @@ async function syncPhotos(spot: Spot, draft: SpotDraft, options: PublishOptions)
   async function deleteRemovedPhotos(maxCount: number): Promise<void> {
     const removedPhotos = serverPhotos.filter(({ id }) => draft.removedPhotoIds.includes(id));
     for (const removedPhoto of removedPhotos.slice(0, maxCount)) {
-      await deletePhoto(removedPhoto.id);
+      await deletePhoto(removedPhoto.id, signal);
       setServerPhotos(serverPhotos.filter((photo) => photo !== removedPhoto));
     }
   }
@@ -53,7 +54,7 @@ async function syncPhotos(spot: Spot, draft: SpotDraft, options: PublishOptions)
       await uploadIfMissing(id);
       setUploadState(spot.id, id, 'uploaded');
     } catch (error) {
-      if (signal.aborted || hasErrorCode(error, 'unauthenticated')) throw error;
+      if (isCancel(error) || hasErrorCode(error, 'unauthenticated')) throw error;
       setUploadState(spot.id, id, 'failed');
       uploadErrors.push(error);
     }
@@ -64,14 +65,41 @@ async function syncPhotos(spot: Spot, draft: SpotDraft, options: PublishOptions)
   await deleteRemovedPhotos(LIMITS.photosPerSpot);
 }
 
+function sendFields(
+  { spotId, mode, editedFields }: SpotDraft,
+  fields: SpotFields,
+  signal: AbortSignal,
+): Promise<Spot> {
+  if (mode === 'create') return createSpot(spotId, fields, signal);
+  const changes = Object.fromEntries(editedFields.map((name) => [name, fields[name]]));
+  return updateSpot(spotId, changes, signal);
+}
+
+async function saveFields(
+  draft: SpotDraft,
+  fields: SpotFields,
+  signal: AbortSignal,
+): Promise<Spot> {
+  const setPublishState = (publishState: SpotDraft['publishState']): void =>
+    updateDraft(draft.spotId, () => ({ publishState }));
+
+  if (draft.publishState === 'unsent') setPublishState('unconfirmed');
+  try {
+    const spot = await sendFields(draft, fields, signal);
+    setPublishState('published');
+    return spot;
+  } catch (error) {
+    if (isClientError(error)) setPublishState(draft.publishState);
+    throw error;
+  }
+}
+
 /** Saves the fields, then the photos. Every step is idempotent, so a retry just calls it again. */
 export async function publishDraft(
   draft: SpotDraft,
   fields: SpotFields,
   options: PublishOptions,
 ): Promise<void> {
-  const saveFields = draft.mode === 'create' ? createSpot : updateSpot;
-  const spot = await saveFields(draft.spotId, fields);
-  updateDraft(draft.spotId, () => ({ isPublished: true }));
+  const spot = await saveFields(draft, fields, options.signal);
   await syncPhotos(spot, draft, options);
 }

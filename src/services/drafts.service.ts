@@ -5,6 +5,8 @@ import { getPlatform } from '@/platform/platform';
 import { useDraftsStore } from '@/stores/drafts.store';
 import type { SpotDraft } from '@/types/draft.types';
 
+const FIELD_NAMES = spotFieldsSchema.keyof().options;
+
 const BLANK_VALUES = {
   name: null,
   description: null,
@@ -25,9 +27,10 @@ function addDraft(
   const draft: SpotDraft = {
     ...content,
     step: 'position',
+    editedFields: [],
     removedPhotoIds: [],
     isModified: false,
-    isPublished: false,
+    publishState: 'unsent',
   };
   useDraftsStore.setState(({ drafts }) => ({ drafts: [...drafts, draft] }));
   return draft;
@@ -61,6 +64,15 @@ export function updateDraft(
       draft.spotId === spotId ? { ...draft, ...getChanges(draft) } : draft,
     ),
   }));
+}
+
+export function updateDraftValues(spotId: string, values: SpotDraft['values']): void {
+  updateDraft(spotId, (draft) => {
+    const editedFields = FIELD_NAMES.filter(
+      (name) => draft.editedFields.includes(name) || values[name] !== draft.values[name],
+    );
+    return editedFields.length > 0 ? { values: { ...values }, editedFields, isModified: true } : {};
+  });
 }
 
 function retainDrafts(drafts: SpotDraft[]): void {

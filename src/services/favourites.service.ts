@@ -12,7 +12,7 @@ export interface FavouriteChange {
 
 export async function refreshFavourites(signal: AbortSignal): Promise<FavouriteReference[]> {
   const { items } = await fetchJson<FavouriteList>('/favourites', { signal });
-  const favourites = items.map(({ spotId, createdAt }) => ({ spotId, createdAt }));
+  const favourites = items.map(({ spot, ...reference }) => ({ ...reference, isRemoved: !spot }));
   const removedIds = new Set(items.filter(({ spot }) => !spot).map(({ spotId }) => spotId));
   // A cached copy that is already hidden stays: a moderator may still be reviewing it.
   const outdatedIds = listCacheEntries()
@@ -35,7 +35,8 @@ export async function saveFavouriteChange({ spotId, isFavourite }: FavouriteChan
   useFavouritesStore.setState(({ favourites }) => {
     if (!isFavourite) return { favourites: favourites.filter((item) => item.spotId !== spotId) };
     if (favourites.some((item) => item.spotId === spotId)) return { favourites };
-    return { favourites: [{ spotId, createdAt: new Date().toISOString() }, ...favourites] };
+    const added = { spotId, createdAt: new Date().toISOString(), isRemoved: false };
+    return { favourites: [added, ...favourites] };
   });
 }
 

@@ -1,4 +1,10 @@
-import axios, { type AxiosRequestConfig, isAxiosError, isCancel } from 'axios';
+import axios, {
+  type AxiosRequestConfig,
+  CanceledError,
+  type InternalAxiosRequestConfig,
+  isAxiosError,
+  isCancel,
+} from 'axios';
 
 import { APP_CONFIG } from '@/constants/app-config';
 import { i18n } from '@/i18n/i18n';
@@ -13,6 +19,13 @@ export function formatAuthorization(token: string): string {
   return `Bearer ${token}`;
 }
 
+/** True if the request carried a token that is no longer the current one. */
+function isFromEndedSession(config: InternalAxiosRequestConfig | undefined): boolean {
+  const sentAuthorization = config?.headers.Authorization;
+  const { token } = useSessionStore.getState();
+  return Boolean(sentAuthorization) && sentAuthorization !== formatAuthorization(token ?? '');
+}
+
 // No default Content-Type: axios would serialise a photo's FormData as JSON.
 export const httpClient = axios.create({ baseURL: APP_CONFIG.apiUrl, timeout: REQUEST_TIMEOUT_MS });
 
@@ -23,25 +36,31 @@ httpClient.interceptors.request.use((config) => {
   return config;
 });
 
-httpClient.interceptors.response.use(undefined, async (error: unknown) => {
-  if (!isAxiosError(error) || isCancel(error)) throw error;
-  const requestError = toRequestError(error);
-  const { token } = useSessionStore.getState();
-  // A late 401 for an earlier token must not end the current session.
-  const usedCurrentToken =
-    token && error.config?.headers.Authorization === formatAuthorization(token);
-  if (requestError.code === 'unauthenticated' && usedCurrentToken) await expireSession();
-  throw requestError;
-});
+// The outcome of a request from an ended session is dropped, so that it cannot reach the next user.
+httpClient.interceptors.response.use(
+  (response) => {
+    if (isFromEndedSession(response.config)) throw new CanceledError();
+    return response;
+  },
+  async (error: unknown) => {
+    if (!isAxiosError(error) || isCancel(error)) throw error;
+    const requestError = toRequestError(error);
+    const isStale = isFromEndedSession(error.config);
+    if (requestError.code !== 'unauthenticated') throw isStale ? new CanceledError() : requestError;
+
+    if (!isStale && error.config?.headers.Authorization) await expireSession();
+    throw requestError;
+  },
+);
 
 export async function fetchJson<Body>(path: string, config?: AxiosRequestConfig): Promise<Body> {
   return (await httpClient.get<Body>(path, config)).data;
 }
 
 /** Treats a 404 as success: an earlier attempt whose response was lost already deleted it. */
-export async function deleteIfPresent(path: string): Promise<void> {
+export async function deleteIfPresent(path: string, signal?: AbortSignal): Promise<void> {
   try {
-    await httpClient.delete(path);
+    await httpClient.delete(path, { signal });
   } catch (error) {
     if (!hasErrorCode(error, 'not_found')) throw error;
   }

@@ -52,6 +52,7 @@ export async function startPositionTracking(): Promise<Location.LocationSubscrip
   }
   const lastKnown = await Location.getLastKnownPositionAsync({ maxAge: LAST_KNOWN_MAX_AGE_MS });
   if (lastKnown) storePosition(lastKnown);
+  else useLocationStore.setState({ position: null });
   return Location.watchPositionAsync(
     {
       accuracy: Location.Accuracy.High,

@@ -34,6 +34,6 @@ export async function uploadPhoto(
   return data;
 }
 
-export function deletePhoto(photoId: string): Promise<void> {
-  return deleteIfPresent(`/photos/${photoId}`);
+export function deletePhoto(photoId: string, signal: AbortSignal): Promise<void> {
+  return deleteIfPresent(`/photos/${photoId}`, signal);
 }

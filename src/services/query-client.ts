@@ -1,6 +1,7 @@
 import { QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { useNetworkStore } from '@/stores/network.store';
+import { useToastStore } from '@/stores/toast.store';
 import { hasErrorCode } from '@/utils/request-error';
 
 import { dismissToast, showErrorToast } from './toast.service';
@@ -9,6 +10,13 @@ const READ_FAILURE_TOAST_ID = 'read-failure';
 
 /** The first key segment of every query that lists spots. */
 export const SPOT_LISTS_KEY = 'spot-lists';
+
+/** Options for an infinite query over a route that returns `nextCursor`. */
+export const CURSOR_PAGINATION = {
+  initialPageParam: undefined as string | undefined,
+  getNextPageParam: <Page extends { nextCursor: string | null }>(lastPage: Page): string | null =>
+    lastPage.nextCursor,
+};
 
 function retryFailedQueries(): void {
   void queryClient.refetchQueries({
@@ -23,6 +31,8 @@ export function dismissReadFailureToast(): void {
 
 function reportReadFailure(error: Error): void {
   if (useNetworkStore.getState().isOffline || hasErrorCode(error, 'unauthenticated')) return;
+  // Another toast's action, such as Retry for a failed save, must stay available.
+  if (useToastStore.getState().toast?.action) return;
   showErrorToast(error, retryFailedQueries, READ_FAILURE_TOAST_ID);
 }
 

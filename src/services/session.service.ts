@@ -7,9 +7,12 @@ import { useBlocksStore } from '@/stores/blocks.store';
 import { useFavouritesStore } from '@/stores/favourites.store';
 import { type SignInReason, useSessionStore } from '@/stores/session.store';
 import { useSpotCacheStore } from '@/stores/spot-cache.store';
+import { useToastStore } from '@/stores/toast.store';
 
 import { listStoredKeys } from './device-storage.service';
+import { discardAllDrafts } from './drafts.service';
 import { queryClient } from './query-client';
+import { replaceCachedSpots } from './spot-cache.service';
 import { dismissToast, showToast } from './toast.service';
 
 const EXPIRY_TOAST_ID = 'session-expired';
@@ -19,21 +22,33 @@ export async function startSession({ token, user }: SignInResult): Promise<void>
   useSessionStore.setState({ token, user, isExpired: false });
 }
 
-/** Removes the token and everything personal from the device, except drafts. */
-export async function clearSession(): Promise<void> {
+/** Removes the token and whatever only this account may see. Drafts and public spots stay. */
+async function clearSession(): Promise<void> {
   useSessionStore.setState({ token: null, user: null });
   useFavouritesStore.setState({ favourites: [] });
   useBlocksStore.setState({ blocks: [] });
-  useSpotCacheStore.setState({ entries: new Map() });
+  // Only owners and moderators receive a report count, and only they receive hidden spots.
+  replaceCachedSpots([], ({ openReportCount }) => openReportCount !== null);
   queryClient.removeQueries();
   await getPlatform().tokenStore.deleteToken();
   getPlatform().deleteSharedFiles();
   await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
 }
 
+/** Leaves nothing of the user for the next person: also no draft, viewed spot or pending Retry. */
+export async function erasePersonalData(): Promise<void> {
+  discardAllDrafts();
+  useSpotCacheStore.setState({ entries: new Map() });
+  useToastStore.setState({ toast: null });
+  await clearSession();
+}
+
 /** Call after the stores are restored. It needs no network, so a start offline stays signed in. */
 export async function restoreSession(): Promise<void> {
-  const token = await getPlatform().tokenStore.readToken();
+  // A keychain that cannot be read counts as signed out.
+  const token = await getPlatform()
+    .tokenStore.readToken()
+    .catch(() => null);
   // The iOS keychain survives a reinstall and AsyncStorage does not, so that marks an install.
   const isTokenFromThisInstall = token !== null && (await listStoredKeys()).includes('session');
   if (isTokenFromThisInstall) useSessionStore.setState({ token });

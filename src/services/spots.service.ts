@@ -7,6 +7,7 @@ import {
   type SpotPage,
   type SpotQuery,
   toSpotQueryParameters,
+  type UpdateSpot,
 } from '@gingham/contract';
 import { HttpStatusCode } from 'axios';
 
@@ -65,14 +66,26 @@ export async function fetchAllOwnSpots(): Promise<Spot[]> {
   return spots;
 }
 
-export async function updateSpot(spotId: string, fields: SpotFields): Promise<Spot> {
-  return cacheSpot((await httpClient.patch<Spot>(`/spots/${spotId}`, fields)).data);
+export async function updateSpot(
+  spotId: string,
+  changes: UpdateSpot,
+  signal: AbortSignal,
+): Promise<Spot> {
+  return cacheSpot((await httpClient.patch<Spot>(`/spots/${spotId}`, changes, { signal })).data);
 }
 
-export async function createSpot(spotId: string, fields: SpotFields): Promise<Spot> {
-  const { status, data } = await httpClient.post<Spot>('/spots', { id: spotId, ...fields });
+export async function createSpot(
+  spotId: string,
+  fields: SpotFields,
+  signal: AbortSignal,
+): Promise<Spot> {
+  const { status, data } = await httpClient.post<Spot>(
+    '/spots',
+    { id: spotId, ...fields },
+    { signal },
+  );
   // 200 means that an earlier attempt created it, and the fields may have been edited since.
-  return status === HttpStatusCode.Created ? cacheSpot(data) : updateSpot(spotId, fields);
+  return status === HttpStatusCode.Created ? cacheSpot(data) : updateSpot(spotId, fields, signal);
 }
 
 export async function confirmSpot(spotId: string): Promise<Spot> {

@@ -49,7 +49,11 @@ export async function restorePersistedStores(): Promise<void> {
     persistStore(
       'favourites',
       useFavouritesStore,
-      z.object({ favourites: z.array(favouriteSchema.omit({ spot: true })) }),
+      z.object({
+        favourites: z.array(
+          favouriteSchema.omit({ spot: true }).extend({ isRemoved: z.boolean() }),
+        ),
+      }),
       (state) => state,
     ),
     persistStore(

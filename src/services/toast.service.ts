@@ -1,3 +1,5 @@
+import { isCancel } from 'axios';
+
 import { i18n } from '@/i18n/i18n';
 import { type Toast, useToastStore } from '@/stores/toast.store';
 import { formatDelay } from '@/utils/dates';
@@ -21,6 +23,7 @@ export function getErrorMessage(error: unknown): string {
 }
 
 export function showErrorToast(error: unknown, onRetry: () => void, toastId?: string): void {
+  if (isCancel(error)) return;
   showToast({
     id: toastId,
     tone: 'error',

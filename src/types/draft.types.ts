@@ -20,10 +20,12 @@ export const spotDraftSchema = z.object({
   values: spotFieldsSchema
     .partial({ type: true })
     .extend({ name: z.string().nullable(), description: z.string().nullable() }),
+  /** An edit sends only these, so that it does not revert changes made on another device. */
+  editedFields: z.array(spotFieldsSchema.keyof()),
   photos: z.array(draftPhotoSchema),
   removedPhotoIds: z.array(idSchema),
   isModified: z.boolean(),
-  /** True once a save has stored the fields, even if photos are still missing. */
-  isPublished: z.boolean(),
+  /** Whether a save has stored the fields. `unconfirmed` means that a request got no answer. */
+  publishState: z.enum(['unsent', 'unconfirmed', 'published']),
 });
 export type SpotDraft = z.output<typeof spotDraftSchema>;

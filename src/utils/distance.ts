@@ -35,7 +35,7 @@ export function formatDistance(distanceM: number, format: DistanceFormat): strin
 export function sortByDistance<Item>(
   items: Item[],
   origin: Coordinates,
-  getPosition: (item: Item) => Coordinates | null,
+  getPosition: (item: Item) => Coordinates | undefined,
 ): Item[] {
   return items
     .map((item) => {

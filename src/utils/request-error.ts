@@ -31,9 +31,21 @@ export function hasErrorCode(error: unknown, ...codes: RequestErrorCode[]): bool
   return error instanceof RequestError && codes.includes(error.code);
 }
 
+/** The HTTP status behind an error, or 0 if there was no response. */
+function getStatusCode(error: unknown): number {
+  if (!(error instanceof RequestError)) return 0;
+  return error.code === 'timeout' || error.code === 'network'
+    ? 0
+    : API_ERRORS[error.code].statusCode;
+}
+
+/** True for a 4xx response, after which the server has certainly changed nothing. */
+export function isClientError(error: unknown): boolean {
+  const statusCode = getStatusCode(error);
+  return statusCode >= 400 && statusCode < 500;
+}
+
 /** True when the server refused the action itself, so that repeating it cannot succeed. */
 export function isPermanentError(error: unknown): boolean {
-  if (!(error instanceof RequestError)) return false;
-  if (error.code === 'timeout' || error.code === 'network') return false;
-  return [401, 403, 404, 409].includes(API_ERRORS[error.code].statusCode);
+  return [401, 403, 404, 409].includes(getStatusCode(error));
 }

@@ -71,6 +71,21 @@ test('dragging the map moves the pin', async ({ app, backend }) => {
   expect(getDistanceM(spot, offsetFromDevice({ eastM: -47 }))).toBeLessThan(2);
 });
 
+test('a form opened before the first fix moves its pin to that fix', async ({
+  app,
+  backend,
+  context,
+}) => {
+  await context.setGeolocation(null);
+  await app.open({ user: await createUser(backend) });
+  await app.pressButton('Add spot');
+  await app.getField('Latitude, longitude').waitFor();
+
+  await context.setGeolocation({ latitude: 48.1, longitude: 11.5 });
+
+  await expect(app.getField('Latitude, longitude')).toHaveValue('48.10000, 11.50000');
+});
+
 test('typed coordinates place the pin without the map', async ({ app, backend }) => {
   const user = await createUser(backend);
   await app.open({ user });

@@ -36,6 +36,25 @@ test('an edit changes the text, clears a blank field and keeps the position', as
   ]);
 });
 
+test('an edit keeps a change that another device made in the meantime', async ({
+  app,
+  backend,
+}) => {
+  const { owner, spot } = await openEditForm(app);
+  await backend
+    .request(owner)
+    .patch(`/spots/${spot.id}`)
+    .send({ description: 'New text' })
+    .expect(200);
+
+  await app.getField('Name (optional)').fill('Elm bench');
+  await app.advanceToPhotos();
+  await app.pressButton('Save');
+
+  await app.expectSpotDetail('Elm bench');
+  await expect(app.getText('New text')).toBeVisible();
+});
+
 test('one of five photos can be replaced', async ({ app }) => {
   const { owner } = await openEditForm(app, { photoCount: 5 });
   await app.advanceToPhotos();

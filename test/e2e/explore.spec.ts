@@ -115,6 +115,30 @@ test('a view with more than 300 spots asks to zoom in', async ({ app, backend })
   await expect(app.getText('Zoom in to see more')).toBeVisible();
 });
 
+test("over the cap, other cached spots do not displace the server's sample", async ({
+  app,
+  backend,
+}) => {
+  const [user, stranger] = [await createUser(backend), await createUser(backend)];
+  await insertSpots(backend, stranger, 1, {
+    type: 'toilet',
+    randomDraw: 0,
+    ...offsetFromDevice({ northM: -200 }),
+  });
+  await insertSpots(backend, stranger, 300, { randomDraw: 0.5 });
+  await insertSpots(backend, user, 1, { name: 'Own bench', randomDraw: 0.9 });
+  await app.open({ user });
+  await app.expectMapCenter(DEFAULT_POSITION);
+  await app.getMarkers('Toilet').waitFor();
+
+  await app.openTab('My spots');
+  await app.getSpotRow('Own bench').click();
+  await app.pressButton('Back');
+  await app.openTab('Explore');
+
+  await expect(app.getMarkers('Toilet')).toBeVisible();
+});
+
 test('no empty card shows while the first response is pending', async ({ app }) => {
   await app.network.holdRequests(MAP_REQUEST);
 

@@ -111,6 +111,23 @@ test('a cached spot is gone on day 8', async ({ app, page }) => {
   expect(JSON.stringify(await app.readDeviceStorage())).not.toContain('Oak bench');
 });
 
+test('a favourite whose cached copy has expired is not called unavailable', async ({
+  app,
+  backend,
+  page,
+}) => {
+  const { owner, spot } = await createOwnedSpot(backend, { name: 'Oak bench' });
+  await backend.request(owner).put(`/favourites/${spot.id}`).expect(204);
+  await app.open({ user: owner });
+  await app.restartOffline('isRemoved');
+  await page.clock.install({ time: addDays(new Date(), 8) });
+  await app.open();
+
+  await app.openTab('Favourites');
+
+  await expect(app.getText('Not loaded yet')).toBeVisible();
+});
+
 test('a complete response evicts a cached spot that was deleted', async ({ app, backend }) => {
   const { owner, spot } = await openMapWithBench(app);
   await app.waitUntilStored('Oak bench');

@@ -1,6 +1,6 @@
 import { createSession, createUser, insertSpots } from '../support/factories.ts';
 import { expect, test } from './support/fixtures.ts';
-import { CREATE_SPOT_REQUEST, UPLOAD_REQUEST } from './support/network-monitor.ts';
+import { ANY_REQUEST, CREATE_SPOT_REQUEST, UPLOAD_REQUEST } from './support/network-monitor.ts';
 
 async function returnToDetailsStep(app) {
   await app.pressButton('Back');
@@ -45,6 +45,19 @@ test('a timeout on Save is explained, and Retry saves the kept form', async ({ a
 
   await app.getToast('took too long').waitFor({ timeout: 30_000 });
   await expectRetryToSave(app, 'Gingham took too long to answer');
+});
+
+test("with the whole server down, Save's Retry is not replaced by that of a failed read", async ({
+  app,
+  backend,
+}) => {
+  await app.fillSpotForm(await createUser(backend), { photoCount: 1 });
+  await app.network.failRequests(ANY_REQUEST);
+
+  await app.pressButton('Save');
+  await expect(app.page.getByText("Couldn't load spots")).toBeAttached();
+
+  await expectRetryToSave(app, "We couldn't reach Gingham");
 });
 
 test('the 21st spot of a day shows "Daily limit reached" and keeps the form', async ({

@@ -14,13 +14,13 @@ import { EmailField } from './EmailField';
 interface AddressFormProps {
   /** Its one key selects the field: `email` or `phone`. */
   initialAddress: RequestCode;
-  onEmailChange: (email: string) => void;
+  onTextChange: (text: string) => void;
   onCodeSent: (address: RequestCode) => void;
 }
 
 export function AddressForm({
   initialAddress,
-  onEmailChange,
+  onTextChange,
   onCodeSent,
 }: AddressFormProps): ReactNode {
   const { t } = useTranslation();
@@ -41,7 +41,7 @@ export function AddressForm({
         <EmailField
           control={form.control}
           name="email"
-          onEmailChange={onEmailChange}
+          onEmailChange={onTextChange}
           onSubmitEditing={submitForm}
         />
       ) : (
@@ -53,6 +53,7 @@ export function AddressForm({
           invalidMessage={t('signIn.invalidPhone')}
           inputMode="tel"
           autoComplete="tel"
+          onChange={({ nativeEvent }) => onTextChange(nativeEvent.text)}
           onSubmitEditing={submitForm}
         />
       )}

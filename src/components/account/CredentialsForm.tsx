@@ -38,13 +38,14 @@ export function CredentialsForm({
     : ['email', 'password'];
   const [method, setMethod] = useState<SignInMethod>(previousAddress?.phone ? 'phone' : 'email');
   const [email, setEmail] = useState(previousAddress?.email ?? '');
+  const [phone, setPhone] = useState(previousAddress?.phone ?? '');
   const [isPasswordReset, setIsPasswordReset] = useState(false);
 
   const addressForm = (
     <AddressForm
       key={method}
-      initialAddress={method === 'phone' ? { phone: previousAddress?.phone ?? '' } : { email }}
-      onEmailChange={setEmail}
+      initialAddress={method === 'phone' ? { phone } : { email }}
+      onTextChange={method === 'phone' ? setPhone : setEmail}
       onCodeSent={(address) => onCodeSent({ address, isPasswordReset })}
     />
   );

@@ -14,21 +14,23 @@ import { CodeForm } from './CodeForm';
 
 interface NewPasswordFormProps {
   email: string;
-  asksCurrentPassword: boolean;
+  /** False for an account without a password, and after "Forgot your password?". */
+  hasKnownPassword: boolean;
   onSaved: () => void;
 }
 
 /** Without the current password, the server may first ask for proof by an emailed code. */
 export function NewPasswordForm({
   email,
-  asksCurrentPassword,
+  hasKnownPassword,
   onSaved,
 }: NewPasswordFormProps): ReactNode {
   const { t } = useTranslation();
+  const [asksCurrentPassword, setAsksCurrentPassword] = useState(hasKnownPassword);
   const [isAwaitingCode, setIsAwaitingCode] = useState(false);
   const form = useForm<SetPassword>({
     resolver: zodResolver(setPasswordSchema),
-    defaultValues: { password: '', currentPassword: asksCurrentPassword ? '' : undefined },
+    defaultValues: { password: '', currentPassword: hasKnownPassword ? '' : undefined },
   });
   const { submitForm, isSubmitting } = useFormSubmit(form, {
     write: (passwords) => setPassword(email, passwords),
@@ -47,6 +49,11 @@ export function NewPasswordForm({
   function resubmitForm(): void {
     setIsAwaitingCode(false);
     submitForm();
+  }
+
+  function skipCurrentPassword(): void {
+    setAsksCurrentPassword(false);
+    form.reset({ password: form.getValues('password') });
   }
 
   if (isAwaitingCode) return <CodeForm address={{ email }} onVerified={resubmitForm} />;
@@ -76,6 +83,14 @@ export function NewPasswordForm({
         onSubmitEditing={submitForm}
       />
       <Button label={t('password.save')} isBusy={isSubmitting} onPress={submitForm} />
+      {asksCurrentPassword && (
+        <Button
+          variant="text"
+          size="small"
+          label={t('password.forgot')}
+          onPress={skipCurrentPassword}
+        />
+      )}
     </>
   );
 }

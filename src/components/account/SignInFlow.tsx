@@ -75,7 +75,7 @@ export function SignInFlow({ onFinished }: SignInFlowProps): ReactNode {
       return (
         <>
           <FormIntro title={t('password.chooseTitle')} message={t('password.otherDevices')} />
-          <NewPasswordForm email={stage.email} asksCurrentPassword={false} onSaved={onFinished} />
+          <NewPasswordForm email={stage.email} hasKnownPassword={false} onSaved={onFinished} />
           {skipButton}
         </>
       );

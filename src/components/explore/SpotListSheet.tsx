@@ -22,6 +22,8 @@ import { sortByDistance } from '@/utils/distance';
 /** The grabber and the padding around the title's single line. */
 const HEADER_CHROME_HEIGHT = 42;
 
+const MAX_SORT_LABEL_FONT_SCALE = 1.3;
+
 export function useCollapsedListHeight(): number {
   const { fontScale } = useWindowDimensions();
   return HEADER_CHROME_HEIGHT + TEXT_SIZES.row.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
@@ -50,6 +52,7 @@ export function SpotListSheet({
   const position = useLocationStore((state) => state.position);
   const collapsedHeight = useCollapsedListHeight();
   const snapPoints = useMemo(() => [collapsedHeight, '55%', '100%'], [collapsedHeight]);
+  const hasRoomForSortLabel = useWindowDimensions().fontScale <= MAX_SORT_LABEL_FONT_SCALE;
   const isOpen = snapIndex > LIST_SNAP_INDEXES.collapsed;
 
   // Rows mount only once the sheet rises, so that panning the map renders and downloads none.
@@ -88,12 +91,12 @@ export function SpotListSheet({
         >
           <SheetGrabber />
           <View className="flex-row items-center justify-between gap-3">
-            <Text variant="row" numberOfLines={1} className="max-w-[88%] font-extrabold">
+            <Text variant="row" numberOfLines={1} className="shrink font-extrabold">
               {spots.length > 0
                 ? t('map.spotCount', { count: spots.length })
                 : t(`map.emptyList.${loadState}`)}
             </Text>
-            {isOpen ? (
+            {isOpen && hasRoomForSortLabel ? (
               <Text variant="caption" numberOfLines={1} className="shrink">
                 {t('map.nearestFirst')}
               </Text>

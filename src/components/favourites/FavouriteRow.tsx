@@ -1,4 +1,3 @@
-import type { Favourite } from '@gingham/contract';
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,12 +9,13 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
+import type { FavouriteItem } from '@/hooks/useFavourites';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { formatDate } from '@/utils/dates';
 import { getSpotTitle } from '@/utils/spot-title';
 
 interface FavouriteRowProps {
-  favourite: Favourite;
+  favourite: FavouriteItem;
   onRemove: () => void;
 }
 
@@ -24,8 +24,9 @@ export function FavouriteRow({ favourite, onRemove }: FavouriteRowProps): ReactN
   const navigation = useRootNavigation();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const isSwipingRef = useRef(false);
-  const { spot, spotId, createdAt } = favourite;
-  const title = spot ? getSpotTitle(spot, t) : t('spot.unavailable');
+  const { spot, spotId, createdAt, isRemoved } = favourite;
+  const placeholderTitle = t(isRemoved ? 'spot.unavailable' : 'favourites.notCached');
+  const title = spot ? getSpotTitle(spot, t) : placeholderTitle;
 
   function openSpot(): void {
     if (!isSwipingRef.current) navigation.navigate('SpotDetail', { spotId });
@@ -61,7 +62,11 @@ export function FavouriteRow({ favourite, onRemove }: FavouriteRowProps): ReactN
           <SpotRow spot={spot} hasChevron={false} onPress={openSpot} containerClassName="flex-1" />
         ) : (
           <View className="flex-1 flex-row items-center gap-3">
-            <IconTile icon="eye-off-outline" color="neutral" size={THUMBNAIL_SIZE} />
+            <IconTile
+              icon={isRemoved ? 'eye-off-outline' : 'cloud-offline-outline'}
+              color="neutral"
+              size={THUMBNAIL_SIZE}
+            />
             <View className="flex-1">
               <Text variant="row">{title}</Text>
               <Text variant="caption">

@@ -53,7 +53,7 @@ export function ToastHost(): ReactNode {
               color="on-inverse"
             />
             <View className="flex-1 flex-row flex-wrap items-center gap-2 pl-1.5">
-              <Text variant="label" className="grow basis-[8rem] py-1 text-on-inverse">
+              <Text variant="label" className="grow basis-[6rem] py-1 text-on-inverse">
                 {message}
               </Text>
               {action && (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useOwnRoute } from '@/hooks/useOwnRoute';
 import { useDeleteSpot } from '@/hooks/useSpotActions';
 import { useSpotFormLauncher } from '@/hooks/useSpotFormLauncher';
 
@@ -14,9 +14,9 @@ interface OwnerActionsProps {
 
 export function OwnerActions({ spot }: OwnerActionsProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
+  const { closeScreen } = useOwnRoute();
   const { openEditForm } = useSpotFormLauncher();
-  const deleteSpot = useDeleteSpot(spot.id, navigation.goBack);
+  const deleteSpot = useDeleteSpot(spot.id, closeScreen);
   return (
     <ButtonRow>
       <Button

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { useBlockAuthor } from '@/hooks/useBlocks';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useModerateSpot } from '@/hooks/useModeration';
+import { useOwnRoute } from '@/hooks/useOwnRoute';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { requireWriteAccess } from '@/services/write-access.service';
 
@@ -17,9 +18,10 @@ interface ReaderActionsProps {
 /** What anyone but the owner can do about a spot. */
 export function ReaderActions({ spot }: ReaderActionsProps): ReactNode {
   const { t } = useTranslation();
+  const { closeScreen } = useOwnRoute();
   const navigation = useRootNavigation();
   const isModerator = useCurrentUser()?.role === 'moderator';
-  const blockAuthor = useBlockAuthor(navigation.goBack);
+  const blockAuthor = useBlockAuthor(closeScreen);
   const moderateSpot = useModerateSpot();
   const reviewAction = spot.status === 'active' ? 'hide' : 'restore';
 

@@ -9,16 +9,18 @@ import { Button } from '@/components/ui/Button';
 import { OverlayLabel } from '@/components/ui/OverlayLabel';
 import { TextField } from '@/components/ui/TextField';
 import { usePinPlacement } from '@/hooks/usePinPlacement';
+import type { SpotDraft } from '@/types/draft.types';
 
 import { CenterPin } from './CenterPin';
 
 interface PositionStepProps {
+  draft: SpotDraft;
   onNext: () => unknown;
 }
 
-export function PositionStep({ onNext }: PositionStepProps): ReactNode {
+export function PositionStep({ draft, onNext }: PositionStepProps): ReactNode {
   const { t } = useTranslation();
-  const { mapRef, ...pin } = usePinPlacement();
+  const { mapRef, ...pin } = usePinPlacement(draft.mode === 'create' && !draft.isModified);
   return (
     <>
       <View className="flex-1 overflow-hidden">

@@ -29,7 +29,7 @@ export function SpotForm({ draft }: SpotFormProps): ReactNode {
   return (
     <FormProvider {...form}>
       <StepHeader step={step} onClose={closeForm} />
-      {step === 'position' && <PositionStep onNext={goToNextStep} />}
+      {step === 'position' && <PositionStep draft={draft} onNext={goToNextStep} />}
       {step === 'details' && <DetailsStep />}
       {step === 'attributes' && <AttributesStep />}
       {step === 'photos' && (

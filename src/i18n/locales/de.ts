@@ -236,9 +236,12 @@ export const de: typeof en = {
     resume: 'Weitermachen',
     restart: 'Verwerfen und neu beginnen',
     leaveQuestion: 'Ohne Speichern verlassen?',
-    leaveMessage: 'Du kannst einen Entwurf auf diesem Gerät behalten und später weitermachen.',
-    leavePublishedMessage:
-      'Dein Platz ist schon öffentlich, aber einige Fotos oder Änderungen fehlen noch.',
+    leaveMessages: {
+      unsent: 'Du kannst einen Entwurf auf diesem Gerät behalten und später weitermachen.',
+      unconfirmed:
+        'Dein Platz ist vielleicht schon öffentlich: Das Speichern wurde ohne Antwort unterbrochen.',
+      published: 'Dein Platz ist schon öffentlich, aber einige Fotos oder Änderungen fehlen noch.',
+    },
     keep: 'Entwurf behalten',
     discard: 'Verwerfen',
     keepEditing: 'Weiter bearbeiten',
@@ -248,6 +251,7 @@ export const de: typeof en = {
     add: 'Zu Favoriten hinzufügen',
     remove: 'Aus Favoriten entfernen',
     removeNamed: 'Aus Favoriten entfernen: {{name}}',
+    notCached: 'Noch nicht geladen',
     swipeAction: 'Entfernen',
     removed: 'Aus Favoriten entfernt',
     undo: 'Rückgängig',

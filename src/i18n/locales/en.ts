@@ -232,9 +232,12 @@ export const en = {
     resume: 'Continue',
     restart: 'Discard and start over',
     leaveQuestion: 'Leave without saving?',
-    leaveMessage: 'You can keep a draft on this device and finish later.',
-    leavePublishedMessage:
-      "Your spot is already public, but some photos or changes aren't saved yet.",
+    leaveMessages: {
+      unsent: 'You can keep a draft on this device and finish later.',
+      unconfirmed:
+        'Your spot may already be public: saving was interrupted before we got an answer.',
+      published: "Your spot is already public, but some photos or changes aren't saved yet.",
+    },
     keep: 'Keep draft',
     discard: 'Discard',
     keepEditing: 'Keep editing',
@@ -244,6 +247,7 @@ export const en = {
     add: 'Add to favourites',
     remove: 'Remove from favourites',
     removeNamed: 'Remove from favourites: {{name}}',
+    notCached: 'Not loaded yet',
     swipeAction: 'Remove',
     removed: 'Removed from favourites',
     undo: 'Undo',

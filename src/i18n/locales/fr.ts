@@ -235,9 +235,13 @@ export const fr: typeof en = {
     resume: 'Reprendre',
     restart: 'Supprimer et recommencer',
     leaveQuestion: 'Quitter sans enregistrer ?',
-    leaveMessage: 'Vous pouvez garder un brouillon sur cet appareil et finir plus tard.',
-    leavePublishedMessage:
-      'Votre coin est déjà public, mais certaines photos ou modifications ne sont pas enregistrées.',
+    leaveMessages: {
+      unsent: 'Vous pouvez garder un brouillon sur cet appareil et finir plus tard.',
+      unconfirmed:
+        'Votre coin est peut-être déjà public : l’enregistrement a été interrompu sans réponse.',
+      published:
+        'Votre coin est déjà public, mais certaines photos ou modifications ne sont pas enregistrées.',
+    },
     keep: 'Garder le brouillon',
     discard: 'Abandonner',
     keepEditing: 'Continuer la saisie',
@@ -247,6 +251,7 @@ export const fr: typeof en = {
     add: 'Ajouter aux favoris',
     remove: 'Retirer des favoris',
     removeNamed: 'Retirer des favoris : {{name}}',
+    notCached: 'Pas encore chargé',
     swipeAction: 'Retirer',
     removed: 'Retiré des favoris',
     undo: 'Annuler',

@@ -1,7 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as Location from 'expo-location';
 import { Platform } from 'react-native';
 
 import { AttributesStep } from '@/components/spot-form/AttributesStep';
+import { useDraftsStore } from '@/stores/drafts.store';
 
 import { emitMapEvent, emitNativeEvent, listNativeMarkers } from '../support/native-map';
 import { launchApp, pressControl, pressHardwareBack, SPOT } from '../support/render-app';
@@ -82,6 +84,24 @@ test('a crash in the form offers Back and keeps the draft', async () => {
   await pressControl('button', 'Continue');
   await pressControl('button', 'Back');
   expect(await screen.findByDisplayValue('Oak table')).toBeOnTheScreen();
+});
+
+test('a position that arrives after the pin step has closed does not move the spot', async () => {
+  let deliverFix;
+  jest
+    .mocked(Location.requestForegroundPermissionsAsync)
+    .mockResolvedValueOnce({ status: 'granted' });
+  jest
+    .mocked(Location.getCurrentPositionAsync)
+    .mockReturnValueOnce(new Promise((resolve) => (deliverFix = resolve)));
+  await openAddForm();
+  const [{ values: initialValues }] = useDraftsStore.getState().drafts;
+
+  await pressControl('button', 'Locate me');
+  await pressControl('button', 'Next');
+  await act(async () => deliverFix({ coords: { latitude: 1, longitude: 2, accuracy: 5 } }));
+
+  expect(useDraftsStore.getState().drafts[0].values).toEqual(initialValues);
 });
 
 if (Platform.OS === 'android') {

@@ -50,8 +50,15 @@ test('a backup restored without its token starts signed out', async () => {
   expect(useSessionStore.getState().user).toBeNull();
 });
 
+test('an unreadable keychain starts signed out', async () => {
+  await signIn();
+  jest.mocked(SecureStore.getItemAsync).mockRejectedValueOnce(new Error('Could not decrypt'));
+  const { useSessionStore } = await restartApp();
+  expect(useSessionStore.getState()).toMatchObject({ token: null, user: null });
+});
+
 test('signing out deletes the token', async () => {
-  const { clearSession } = await signIn();
-  await clearSession();
+  const { erasePersonalData } = await signIn();
+  await erasePersonalData();
   expect(await tokenStore.readToken()).toBeNull();
 });

@@ -15,12 +15,13 @@ beforeEach(async () => {
 
 jest.mock('@react-native-async-storage/async-storage', () => mockAsyncStorage);
 
-jest.mock('expo-secure-store', () => ({
+const mockSecureStore = {
   WHEN_UNLOCKED_THIS_DEVICE_ONLY: 'WHEN_UNLOCKED_THIS_DEVICE_ONLY',
   getItemAsync: jest.fn(async (key) => mockKeychain.get(key) ?? null),
   setItemAsync: jest.fn(async (key, value) => void mockKeychain.set(key, value)),
   deleteItemAsync: jest.fn(async (key) => void mockKeychain.delete(key)),
-}));
+};
+jest.mock('expo-secure-store', () => mockSecureStore);
 
 jest.mock('expo-constants', () => ({
   expoConfig: {

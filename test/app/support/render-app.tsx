@@ -2,9 +2,8 @@ import { act, configure, fireEvent, render, screen } from '@testing-library/reac
 import { DeviceEventEmitter, Linking } from 'react-native';
 
 import { phonePlatform } from '@/platform/phone/phone-platform';
-import { discardAllDrafts } from '@/services/drafts.service';
 import { queryClient } from '@/services/query-client';
-import { clearSession, startSession } from '@/services/session.service';
+import { erasePersonalData, startSession } from '@/services/session.service';
 import { useDialogStore } from '@/stores/dialog.store';
 import { selectSpot } from '@/stores/explore.store';
 
@@ -33,8 +32,7 @@ beforeEach(() => {
 });
 
 afterEach(async () => {
-  await clearSession();
-  discardAllDrafts();
+  await erasePersonalData();
   selectSpot(null);
   useDialogStore.setState({ dialog: null });
   queryClient.clear();

@@ -1,5 +1,5 @@
 import { isInBounds } from '@gingham/contract';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -29,9 +29,15 @@ export function ExploreScreen(): ReactNode {
   const clearSelection = (): void => selection.previewSpot(null);
   useAndroidBack(selection.isListOpen || selectedSpot !== undefined, clearSelection);
 
-  const visibleSpots = spots.filter((spot) => isInBounds(spot, viewport.bounds));
-  const clusterSpots = visibleSpots.filter(({ id }) => selection.clusterSpotIds?.includes(id));
-  const isEmpty = loadState === 'ready' && visibleSpots.length === 0 && !isTruncated;
+  const { clusterSpotIds } = selection;
+  const listContent = useMemo(() => {
+    const visibleSpots = spots.filter((spot) => isInBounds(spot, viewport.bounds));
+    const clusterSpots = visibleSpots.filter(({ id }) => clusterSpotIds?.includes(id));
+    const listedSpots = clusterSpots.length > 0 ? clusterSpots : visibleSpots;
+    return { spots: listedSpots, mapCenter: viewport.center, loadState };
+  }, [spots, viewport, clusterSpotIds, loadState]);
+  const deferredListContent = useDeferredValue(listContent);
+  const isEmpty = loadState === 'ready' && listContent.spots.length === 0 && !isTruncated;
 
   return (
     <View className="flex-1 overflow-hidden bg-surface">
@@ -68,9 +74,7 @@ export function ExploreScreen(): ReactNode {
         )}
       </View>
       <SpotListSheet
-        spots={clusterSpots.length > 0 ? clusterSpots : visibleSpots}
-        mapCenter={viewport.center}
-        loadState={loadState}
+        {...deferredListContent}
         snapIndex={selection.snapIndex}
         onSnapIndexChange={selection.setSnapIndex}
       />

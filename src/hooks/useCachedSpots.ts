@@ -1,5 +1,5 @@
 import type { Spot } from '@gingham/contract';
-import { useShallow } from 'zustand/react/shallow';
+import { useMemo } from 'react';
 
 import { useSpotCacheStore } from '@/stores/spot-cache.store';
 
@@ -11,14 +11,18 @@ export function useCachedSpot(spotId: string | null): Spot | undefined {
   );
 }
 
-/** The matching cached spots, without blocked authors', from the least to the most recently cached. */
+/**
+ * The matching cached spots, without blocked authors', from the least to the most recently cached.
+ * With a memoised `isMatch`, the cache is scanned only when it changes.
+ */
 export function useCachedSpots(isMatch: (spot: Spot) => boolean): Spot[] {
+  const entries = useSpotCacheStore((state) => state.entries);
   const blockedUserIds = useBlockedUserIds();
-  return useSpotCacheStore(
-    useShallow(({ entries }) =>
-      Array.from(entries.values(), ({ spot }) => spot).filter(
-        (spot) => isMatch(spot) && !blockedUserIds.has(spot.ownerId),
-      ),
-    ),
+  return useMemo(
+    () =>
+      [...entries.values()]
+        .filter(({ spot }) => isMatch(spot) && !blockedUserIds.has(spot.ownerId))
+        .map(({ spot }) => spot),
+    [entries, isMatch, blockedUserIds],
   );
 }

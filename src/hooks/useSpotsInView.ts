@@ -28,6 +28,12 @@ import { useLoadState } from './useLoadState';
 
 const NEARBY_CENTER_TOLERANCE_M = 50;
 
+interface ViewResponse {
+  query: SpotQuery;
+  spotIds: ReadonlySet<string>;
+  truncated: boolean;
+}
+
 interface SpotsInView {
   /** Includes spots slightly outside the view. */
   spots: Spot[];
@@ -60,11 +66,17 @@ function buildSpotQuery(
   };
 }
 
-/** Keeps the spots of the latest response, and fills up with the most recently cached others. */
-function capSpots(matches: Spot[], responseSpotIds: ReadonlySet<string> | undefined): Spot[] {
-  const isInResponse = ({ id }: Spot): boolean => responseSpotIds?.has(id) ?? false;
-  const otherSpots = matches.filter((spot) => !isInResponse(spot));
-  return [...otherSpots, ...matches.filter(isInResponse)].slice(-LIMITS.spotsPerQuery);
+/**
+ * Within the scope of `response` its sample stands, which keeps clusters stable during a pan. The
+ * most recently cached spots fill the rest of the view, up to the cap.
+ */
+function selectSample(matches: Spot[], response: ViewResponse | undefined): Spot[] {
+  if (!response) return matches.slice(-LIMITS.spotsPerQuery);
+  const sampledSpots = matches.filter(({ id }) => response.spotIds.has(id));
+  const spotsOutOfScope = matches.filter(
+    (spot) => !response.spotIds.has(spot.id) && !matchesSpotQuery(spot, response.query),
+  );
+  return [...spotsOutOfScope, ...sampledSpots].slice(-LIMITS.spotsPerQuery);
 }
 
 /**
@@ -80,18 +92,21 @@ export function useSpotsInView(bounds: Bounds): SpotsInView {
   const settledQuery = buildSpotQuery(settledBounds, filters, nearbyCenter);
   const request = useQuery({
     queryKey: [SPOT_LISTS_KEY, 'view', user?.id, settledQuery],
-    queryFn: async ({ signal }) => {
+    queryFn: async ({ signal }): Promise<ViewResponse> => {
       const { items, truncated } = await fetchSpots(settledQuery, signal);
-      return { spotIds: new Set(items.map(({ id }) => id)), truncated };
+      return { query: settledQuery, spotIds: new Set(items.map(({ id }) => id)), truncated };
     },
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
 
-  const currentQuery = buildSpotQuery(bounds, filters, nearbyCenter);
-  const matches = useCachedSpots((spot) => matchesSpotQuery(spot, currentQuery));
-  const responseSpotIds = request.data?.spotIds;
-  const spots = useMemo(() => capSpots(matches, responseSpotIds), [matches, responseSpotIds]);
+  const isInView = useMemo(() => {
+    const currentQuery = buildSpotQuery(bounds, filters, nearbyCenter);
+    return (spot: Spot) => matchesSpotQuery(spot, currentQuery);
+  }, [bounds, filters, nearbyCenter]);
+  const matches = useCachedSpots(isInView);
+  const latestResponse = isOffline ? undefined : request.data;
+  const spots = useMemo(() => selectSample(matches, latestResponse), [matches, latestResponse]);
   const selectedSpotId = useExploreStore((state) => state.selectedSpotId);
   const isCurrent =
     request.isSuccess && !request.isPlaceholderData && bounds === settledBounds && !isOffline;
@@ -100,6 +115,6 @@ export function useSpotsInView(bounds: Bounds): SpotsInView {
     spots,
     selectedSpot: matches.find(({ id }) => id === selectedSpotId),
     loadState: useLoadState(request, isCurrent),
-    isTruncated: matches.length > spots.length || (isCurrent && request.data.truncated),
+    isTruncated: latestResponse?.truncated ?? matches.length > LIMITS.spotsPerQuery,
   };
 }

@@ -29,7 +29,7 @@ export interface MapViewProps {
 export interface MapMarkerProps extends Coordinates {
   size: number;
   zIndex: number;
-  label: string;
+  testID: string;
   onPress(): void;
   children: ReactNode;
 }

@@ -90,9 +90,9 @@ test('pressing a cluster zooms in until it splits', async ({ app, backend }) => 
   await createOwnedSpot(backend, offsetFromDevice({ eastM: 15 }));
   await app.open();
 
-  await app.getMarkers('Group of 2 spots').click();
+  await app.getMarkers('cluster-2').click();
 
-  await expect(app.getMarkers('Bench')).toHaveCount(2);
+  await expect(app.getMarkers('bench')).toHaveCount(2);
 });
 
 test('a cluster that cannot split lists its spots', async ({ app, backend }) => {
@@ -101,7 +101,7 @@ test('a cluster that cannot split lists its spots', async ({ app, backend }) => 
   await createOwnedSpot(backend, { name: 'Other deck', ...offsetFromDevice({ northM: 200 }) });
   await app.open();
 
-  await app.getMarkers('Group of 2 spots').click();
+  await app.getMarkers('cluster-2').click();
 
   await expect(app.getSpotRow('(Upper|Lower) deck')).toHaveCount(2);
   await expect(app.getSpotRow('Other deck')).toBeHidden();
@@ -129,14 +129,14 @@ test("over the cap, other cached spots do not displace the server's sample", asy
   await insertSpots(backend, user, 1, { name: 'Own bench', randomDraw: 0.9 });
   await app.open({ user });
   await app.expectMapCenter(DEFAULT_POSITION);
-  await app.getMarkers('Toilet').waitFor();
+  await app.getMarkers('toilet').waitFor();
 
   await app.openTab('My spots');
   await app.getSpotRow('Own bench').click();
   await app.pressButton('Back');
   await app.openTab('Explore');
 
-  await expect(app.getMarkers('Toilet')).toBeVisible();
+  await expect(app.getMarkers('toilet')).toBeVisible();
 });
 
 test('no empty card shows while the first response is pending', async ({ app }) => {

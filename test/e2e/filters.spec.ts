@@ -16,7 +16,7 @@ test('filtering to fountains leaves only the fountain and counts one filter', as
   await app.pressButton('Apply');
 
   await expect(app.getMarkers()).toHaveCount(1);
-  await expect(app.getMarkers('Drinking fountain')).toBeVisible();
+  await expect(app.getMarkers('fountain')).toBeVisible();
   await expect(app.getButton('Filters 1')).toBeVisible();
 });
 
@@ -61,7 +61,7 @@ test('when nothing matches, Reset on the empty card brings the spots back', asyn
 
   await app.pressButton('Reset');
 
-  await expect(app.getMarkers('Bench')).toBeVisible();
+  await expect(app.getMarkers('bench')).toBeVisible();
 });
 
 test('closing the sheet without Apply changes nothing', async ({ app }) => {

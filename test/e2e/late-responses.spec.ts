@@ -74,6 +74,6 @@ test('a write that completes after sign-out leaves nothing on the device', async
   await Promise.all([page.waitForResponse(/blocks\//), releaseRequests()]);
   await app.openTab('Explore');
 
-  await expect(app.getMarkers('Bench')).toBeVisible();
+  await expect(app.getMarkers('bench')).toBeVisible();
   expect((await app.readDeviceStorage())['gingham.v1.blocks']).toBe('{"blocks":[]}');
 });

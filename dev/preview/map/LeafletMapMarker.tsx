@@ -1,6 +1,5 @@
 import L from 'leaflet';
-import { type ReactNode, use, useEffect, useEffectEvent, useState } from 'react';
-import { createPortal } from 'react-dom';
+import { type ReactNode, use, useEffect, useEffectEvent, useRef } from 'react';
 
 import type { MapMarkerProps } from '@/platform/platform';
 
@@ -11,31 +10,37 @@ export function LeafletMapMarker({
   lng,
   size,
   zIndex,
-  label,
+  testID,
   onPress,
   children,
 }: MapMarkerProps): ReactNode {
   const map = use(LeafletMapContext);
-  const [element] = useState(() => document.createElement('div'));
+  const elementRef = useRef<HTMLDivElement>(null);
   const handleClick = useEffectEvent(onPress);
 
   useEffect(() => {
-    if (!map) return undefined;
+    if (!map || !elementRef.current) return undefined;
     // Of the world's copies, the marker goes on the one in view.
     const unwrappedLng = lng + 360 * Math.round((map.getCenter().lng - lng) / 360);
     const marker = L.marker([lat, unwrappedLng], {
-      icon: L.divIcon({ html: element, className: '', iconSize: [size, size] }),
+      icon: L.divIcon({ html: elementRef.current, className: '', iconSize: [size, size] }),
       zIndexOffset: zIndex * 10_000,
       keyboard: false,
     });
     marker.on('click', () => handleClick()).addTo(map);
     return () => void marker.remove();
-  }, [map, element, lat, lng, size, zIndex]);
+  }, [map, lat, lng, size, zIndex]);
 
-  return createPortal(
-    <div data-testid="marker" title={label} style={{ display: 'flex', width: size, height: size }}>
-      {children}
-    </div>,
-    element,
+  // Leaflet moves the inner element into the map. React only ever removes the outer one.
+  return (
+    <div hidden>
+      <div
+        ref={elementRef}
+        data-testid={testID}
+        style={{ display: 'flex', width: size, height: size }}
+      >
+        {children}
+      </div>
+    </div>
   );
 }

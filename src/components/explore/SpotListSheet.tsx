@@ -1,7 +1,7 @@
 import type { Coordinates, Spot } from '@gingham/contract';
 import BottomSheet, { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { FlashList } from '@shopify/flash-list';
-import { type ReactNode, useMemo, useState } from 'react';
+import { memo, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
@@ -39,7 +39,7 @@ interface SpotListSheetProps {
 }
 
 /** The spots in view as a list, which is also how a screen reader reaches them. */
-export function SpotListSheet({
+export const SpotListSheet = memo(function SpotListSheet({
   spots,
   mapCenter,
   loadState,
@@ -117,4 +117,4 @@ export function SpotListSheet({
       </View>
     </BottomSheet>
   );
-}
+});

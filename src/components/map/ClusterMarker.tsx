@@ -1,5 +1,4 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
@@ -13,11 +12,19 @@ interface ClusterMarkerProps {
   onPress: (cluster: SpotCluster) => void;
 }
 
+/** Reclustering creates new objects, also for clusters that have not changed. */
+function arePropsEqual(previous: ClusterMarkerProps, next: ClusterMarkerProps): boolean {
+  return (
+    previous.onPress === next.onPress &&
+    previous.cluster.key === next.cluster.key &&
+    previous.cluster.expansionZoom === next.cluster.expansionZoom
+  );
+}
+
 export const ClusterMarker = memo(function ClusterMarker({
   cluster,
   onPress,
 }: ClusterMarkerProps): ReactNode {
-  const { t } = useTranslation();
   const { MapMarker } = getPlatform();
   return (
     <MapMarker
@@ -25,7 +32,7 @@ export const ClusterMarker = memo(function ClusterMarker({
       lng={cluster.lng}
       size={MARKER_SIZE}
       zIndex={2}
-      label={t('map.cluster', { total: cluster.spots.length })}
+      testID={`cluster-${cluster.spots.length}`}
       onPress={() => onPress(cluster)}
     >
       <View className="flex-1 items-center justify-center rounded-full border-[3px] border-primary bg-background">
@@ -38,4 +45,4 @@ export const ClusterMarker = memo(function ClusterMarker({
       </View>
     </MapMarker>
   );
-});
+}, arePropsEqual);

@@ -1,13 +1,11 @@
 import type { Spot } from '@gingham/contract';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { SPOT_TYPE_ICONS } from '@/constants/spot-icons';
 import { useTheme } from '@/hooks/useTheme';
 import { getPlatform } from '@/platform/platform';
-import { getSpotTitle } from '@/utils/spot-title';
 
 const APPEARANCES = {
   normal: { size: 44, iconSize: 18, haloAlpha: '00', zIndex: 1 },
@@ -25,7 +23,6 @@ export const SpotMarker = memo(function SpotMarker({
   isSelected = false,
   onPress,
 }: SpotMarkerProps): ReactNode {
-  const { t } = useTranslation();
   const { MapMarker } = getPlatform();
   const color = useTheme().palette[spot.type];
   const { size, iconSize, haloAlpha, zIndex } = APPEARANCES[isSelected ? 'selected' : 'normal'];
@@ -35,7 +32,7 @@ export const SpotMarker = memo(function SpotMarker({
       lng={spot.lng}
       size={size}
       zIndex={zIndex}
-      label={getSpotTitle(spot, t)}
+      testID={spot.name ?? spot.type}
       onPress={() => onPress(spot.id)}
     >
       <View className="flex-1 rounded-full p-1" style={{ backgroundColor: color + haloAlpha }}>

@@ -1,5 +1,5 @@
 import type { Spot } from '@gingham/contract';
-import { memo, type ReactNode, useMemo } from 'react';
+import { memo, type ReactNode, useDeferredValue, useMemo } from 'react';
 
 import { useTheme } from '@/hooks/useTheme';
 import { clusterSpots, type SpotCluster } from '@/utils/cluster-spots';
@@ -24,7 +24,13 @@ export const SpotMarkers = memo(function SpotMarkers({
   onClusterPress,
 }: SpotMarkersProps): ReactNode {
   const { colorScheme } = useTheme();
-  const { singleSpots, clusters } = useMemo(() => clusterSpots(spots, zoom), [spots, zoom]);
+  // Deferred, so that clustering and mounting markers yield to gestures.
+  const deferredSpots = useDeferredValue(spots);
+  const deferredZoom = useDeferredValue(zoom);
+  const { singleSpots, clusters } = useMemo(
+    () => clusterSpots(deferredSpots, deferredZoom),
+    [deferredSpots, deferredZoom],
+  );
 
   // A marker is drawn once, so its key contains everything that changes its appearance.
   const getSpotKey = ({ id, type }: Spot): string => `${id}:${type}:${colorScheme}`;

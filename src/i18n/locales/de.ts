@@ -65,7 +65,6 @@ export const de: typeof en = {
     },
   },
   map: {
-    cluster: 'Gruppe von {{total}} Plätzen',
     spotCount_one: '{{count}} Platz hier',
     spotCount_other: '{{count}} Plätze hier',
     emptyList: {

@@ -62,7 +62,6 @@ export const en = {
     },
   },
   map: {
-    cluster: 'Group of {{total}} spots',
     spotCount_one: '{{count}} spot here',
     spotCount_other: '{{count}} spots here',
     emptyList: {

@@ -65,7 +65,6 @@ export const fr: typeof en = {
     },
   },
   map: {
-    cluster: 'Groupe de {{total}} coins',
     spotCount_one: '{{count}} coin ici',
     spotCount_other: '{{count}} coins ici',
     emptyList: {

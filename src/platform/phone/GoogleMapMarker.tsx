@@ -15,6 +15,7 @@ export function GoogleMapMarker({
   lng,
   size,
   zIndex,
+  testID,
   onPress,
   children,
 }: MapMarkerProps): ReactNode {
@@ -29,6 +30,7 @@ export function GoogleMapMarker({
       coordinate={{ latitude: lat, longitude: lng }}
       anchor={CENTER_ANCHOR}
       zIndex={zIndex}
+      testID={testID}
       tracksViewChanges={isTracking}
       onPress={onPress}
     >

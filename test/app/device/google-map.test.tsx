@@ -196,7 +196,7 @@ describe('a press', () => {
 describe('a marker', () => {
   async function renderMarker(onPress = jest.fn()) {
     const children = (
-      <GoogleMapMarker lat={48} lng={11} size={44} zIndex={2} label="Bench" onPress={onPress}>
+      <GoogleMapMarker lat={48} lng={11} size={44} zIndex={2} testID="marker" onPress={onPress}>
         <Text>Icon</Text>
       </GoogleMapMarker>
     );

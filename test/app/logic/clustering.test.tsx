@@ -81,11 +81,11 @@ test('selecting another pin renders only the two markers that change', () => {
     onSpotPress() {},
     onClusterPress() {},
   };
-  const listRenderedLabels = () => MapMarker.mock.calls.map(([{ label }]) => label).sort();
+  const listRenderedIds = () => MapMarker.mock.calls.map(([{ testID }]) => testID).sort();
   render(<SpotMarkers {...props} selectedSpot={singleSpots[0]} />);
-  expect(listRenderedLabels()).toEqual(['First', 'Group of 5 spots', 'Second', 'Third']);
+  expect(listRenderedIds()).toEqual(['First', 'Second', 'Third', 'cluster-5']);
 
   MapMarker.mockClear();
   screen.rerender(<SpotMarkers {...props} selectedSpot={singleSpots[1]} />);
-  expect(listRenderedLabels()).toEqual(['First', 'Second']);
+  expect(listRenderedIds()).toEqual(['First', 'Second']);
 });

@@ -116,9 +116,9 @@ export class AppDriver {
     );
   }
 
-  getMarkers(title?: string) {
-    const markers = this.page.getByTestId('marker');
-    return title ? markers.and(this.page.getByTitle(title, { exact: true })) : markers;
+  /** A marker's test id is its spot's name, or else its type, or `cluster-` and a count. */
+  getMarkers(testId: string | RegExp = /./) {
+    return this.page.locator('.leaflet-marker-pane').getByTestId(testId);
   }
 
   pressButton(name: Name) {

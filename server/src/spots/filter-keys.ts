@@ -12,7 +12,7 @@ import { listSupersetMasks, toBitMask } from './bit-mask.ts';
 import { getNearLane, type LaneIndex } from './lane-scan.ts';
 
 /** Filters translated to index keys, with the index and lanes that narrow the scan most. */
-export interface FilterKeys {
+interface FilterKeys {
   laneIndex: LaneIndex;
   lanes: number[];
   typeMask: number;

@@ -19,10 +19,7 @@ export const NEAR_BITS = sql.join(
 );
 
 /** Recomputes the stored bits of the given spots. A spot that is not active has none. */
-export async function recomputeNearBits(
-  transaction: SpotTransaction,
-  spotIds: string[],
-): Promise<void> {
+async function recomputeNearBits(transaction: SpotTransaction, spotIds: string[]): Promise<void> {
   await transaction.execute(sql`
     WITH computed AS MATERIALIZED (
       SELECT id, CASE WHEN status = 'active' THEN ${NEAR_BITS} ELSE 0 END AS near_bits

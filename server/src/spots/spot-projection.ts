@@ -8,7 +8,7 @@ import type { Viewer } from '../http/access.decorators.ts';
 import { toBitMask } from './bit-mask.ts';
 
 /** Values, or placeholders for them in a prepared statement. */
-export interface ViewerParameters {
+interface ViewerParameters {
   viewerId: string | null | SQL;
   isModerator: boolean | SQL;
 }

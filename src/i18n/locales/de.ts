@@ -334,7 +334,7 @@ export const de: typeof en = {
   },
   signInPrompt: {
     favourites: {
-      title: 'Merke dir deine Lieblings\u00ADplätze',
+      title: 'Merke dir deine Lieblingsplätze',
       message: 'Melde dich an, um Plätze zu speichern und auch offline wiederzufinden.',
     },
     mySpots: {

@@ -10,6 +10,7 @@ export * from './photo.ts';
 export * from './place.ts';
 export * from './report.ts';
 export * from './spot.ts';
+export * from './spot-labels.ts';
 export * from './spot-query.ts';
 export * from './text.ts';
 export * from './urls.ts';

@@ -115,6 +115,14 @@ export const aroundListSchema = z.object({
 export type AroundList = z.output<typeof aroundListSchema>;
 export type AroundItem = AroundList['items'][number];
 
+/** Something stated about a spot: a boolean attribute or a known sun exposure. */
+export type SpotFeature = SpotAttribute | Exclude<SunExposure, 'unknown'>;
+
+export function listSpotFeatures(spot: Spot): SpotFeature[] {
+  const attributes = SPOT_ATTRIBUTES.filter((attribute) => spot[attribute]);
+  return spot.sunExposure === 'unknown' ? attributes : [spot.sunExposure, ...attributes];
+}
+
 export function isAmenityType(type: SpotType): type is AmenityType {
   return AMENITY_TYPES.some((amenityType) => amenityType === type);
 }

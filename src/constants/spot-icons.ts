@@ -1,9 +1,6 @@
-import type { SpotAttribute, SpotDetail, SpotType } from '@gingham/contract';
+import type { SpotDetail, SpotFeature, SpotType } from '@gingham/contract';
 
 import type { IconName } from '@/types/icon.types';
-
-/** Something stated about a spot: a boolean attribute or a known sun exposure. */
-export type SpotFeature = SpotAttribute | 'shaded' | 'sunny';
 
 export const SPOT_TYPE_ICONS: Record<SpotType, IconName> = {
   bench: { material: 'bench-back' },

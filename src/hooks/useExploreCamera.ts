@@ -13,7 +13,7 @@ import { useNetworkStore } from '@/stores/network.store';
 import type { MapCamera, MapViewport } from '@/types/map.types';
 import { estimateBounds } from '@/utils/map-bounds';
 
-export interface ExploreCamera {
+interface ExploreCamera {
   mapRef: RefObject<MapHandle | null>;
   initialCamera: MapCamera;
   viewport: MapViewport;

@@ -18,7 +18,7 @@ import { useWriteAction, type WriteAction } from './useWriteAction';
 
 export type ModerationAction = ReviewAction | 'suspend' | 'liftSuspension';
 
-export interface ModerationRequest {
+interface ModerationRequest {
   spot: Spot;
   action: ModerationAction;
 }

@@ -4,7 +4,7 @@ import { i18n } from '@/i18n/i18n';
 
 import { offerSettings } from './dialog.service';
 
-export type PhotoSource = 'camera' | 'library';
+type PhotoSource = 'camera' | 'library';
 
 /** The native modules derive these codes from exception names such as UserRejectedPermissions. */
 function isPermissionError(error: unknown): boolean {

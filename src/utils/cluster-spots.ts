@@ -19,7 +19,7 @@ export interface SpotCluster extends Coordinates {
   expansionZoom: number | null;
 }
 
-export interface ClusteredSpots {
+interface ClusteredSpots {
   singleSpots: Spot[];
   clusters: SpotCluster[];
 }

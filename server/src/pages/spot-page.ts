@@ -7,10 +7,10 @@ import {
   formatDestination,
   isImportedSpot,
   type Language,
+  listSpotFeatures,
   OSM_COPYRIGHT_URL,
   OSM_CREDIT,
   type Spot,
-  SPOT_ATTRIBUTES,
   SPOT_DETAILS,
 } from '@gingham/contract';
 import type { TFunction } from 'i18next';
@@ -24,13 +24,11 @@ interface Badge {
 }
 
 function listBadges(spot: Spot, t: TFunction): Badge[] {
-  const sunExposures = spot.sunExposure === 'unknown' ? [] : [spot.sunExposure];
-  const attributes = SPOT_ATTRIBUTES.filter((attribute) => spot[attribute]);
   const knownDetails = SPOT_DETAILS.filter((detail) => spot[detail] !== null);
   return [
-    ...[...sunExposures, ...attributes].map((key) => ({
+    ...listSpotFeatures(spot).map((key) => ({
       icon: ICONS[key],
-      label: t(`attributes.${key}`),
+      label: t(`features.${key}`),
     })),
     ...knownDetails.map((key) => ({
       icon: ICONS[key],

@@ -35,7 +35,7 @@ export function AmenitiesAround({ spot }: AmenitiesAroundProps): ReactNode {
           >
             <IconTile icon={SPOT_TYPE_ICONS[type]} color={type} size={36} />
             <View>
-              <Text variant="caption">{t(`around.amenities.${type}`)}</Text>
+              <Text variant="caption">{t(`amenities.${type}`)}</Text>
               <Text variant="label">{formatMetres(distanceM)}</Text>
             </View>
           </Touchable>

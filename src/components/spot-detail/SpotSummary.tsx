@@ -1,4 +1,4 @@
-import { type Spot, SPOT_DETAILS } from '@gingham/contract';
+import { listSpotFeatures, type Spot, SPOT_DETAILS } from '@gingham/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +7,6 @@ import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
 import { SPOT_DETAIL_ICONS, SPOT_FEATURE_ICONS, SPOT_TYPE_ICONS } from '@/constants/spot-icons';
 import { useDistanceLabel } from '@/hooks/useDistance';
-import { listSpotFeatures } from '@/utils/spot-features';
 import { getSpotTitle } from '@/utils/spot-title';
 
 interface SpotSummaryProps {

@@ -56,9 +56,9 @@ export function AttributesStep(): ReactNode {
         ))}
       </Section>
       {applicableDetails.map((detail) => (
-        <Section key={detail} title={t(`details.${detail}.question`)}>
+        <Section key={detail} title={t(`detailQuestions.${detail}`)}>
           <SegmentedControl
-            label={t(`details.${detail}.question`)}
+            label={t(`detailQuestions.${detail}`)}
             options={DETAIL_ANSWERS}
             value={values[detail]}
             getOptionLabel={getAnswerLabel}

@@ -1,4 +1,4 @@
-import type { Spot } from '@gingham/contract';
+import { listSpotFeatures, type Spot } from '@gingham/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,7 +10,6 @@ import { SPOT_FEATURE_ICONS } from '@/constants/spot-icons';
 import { useDistanceLabel } from '@/hooks/useDistance';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { mergeClasses } from '@/utils/class-names';
-import { listSpotFeatures } from '@/utils/spot-features';
 import { getSpotTitle } from '@/utils/spot-title';
 
 import { SpotThumbnail } from './SpotThumbnail';

@@ -23,7 +23,7 @@ const textStyles = cva('text-foreground', {
   defaultVariants: { variant: 'body' },
 });
 
-export interface TextProps extends NativeTextProps, VariantProps<typeof textStyles> {
+interface TextProps extends NativeTextProps, VariantProps<typeof textStyles> {
   /** Makes the text a heading, to which screen readers can jump. */
   headingLevel?: 1 | 2;
 }

@@ -1,4 +1,6 @@
 // Written by a language model. U+00AD marks where a long word may break.
+import { SPOT_LABELS } from '@gingham/contract';
+
 import type { en } from './en';
 
 export const de: typeof en = {
@@ -23,23 +25,7 @@ export const de: typeof en = {
     Profile: 'Profil',
     addSpot: 'Platz hinzufügen',
   },
-  spotTypes: {
-    bench: 'Bank',
-    table: 'Picknicktisch',
-    viewpoint: 'Aussichts\u00ADpunkt',
-    fountain: 'Trinkbrunnen',
-    toilet: 'Toilette',
-    bin: 'Mülleimer',
-  },
-  features: {
-    shaded: 'Schattig',
-    sunny: 'Sonnig',
-    wheelchairAccessible: 'Rollstuhl\u00ADgerecht',
-    parkingNearby: 'Parkplatz nah',
-    niceView: 'Schöne Aussicht',
-    calm: 'Ruhig',
-    covered: 'Überdacht',
-  },
+  ...SPOT_LABELS.de,
   attributeHints: {
     wheelchairAccessible: 'Stufenlos auf festem Boden erreichbar und nutzbar',
     parkingNearby: 'Kurzer Weg vom Auto',
@@ -47,22 +33,10 @@ export const de: typeof en = {
     calm: 'Abseits von Lärm und Trubel',
     covered: 'Vor Regen geschützt',
   },
-  details: {
-    backrest: {
-      question: 'Hat eine Lehne',
-      yes: 'Mit Lehne',
-      no: 'Ohne Lehne',
-    },
-    fee: {
-      question: 'Kostet etwas',
-      yes: 'Kostenpflichtig',
-      no: 'Kostenlos',
-    },
-    changingTable: {
-      question: 'Hat einen Wickeltisch',
-      yes: 'Wickeltisch',
-      no: 'Kein Wickeltisch',
-    },
+  detailQuestions: {
+    backrest: 'Hat eine Lehne',
+    fee: 'Kostet etwas',
+    changingTable: 'Hat einen Wickeltisch',
   },
   map: {
     spotCount_one: '{{count}} Platz hier',
@@ -137,11 +111,6 @@ export const de: typeof en = {
   around: {
     title: 'Rund um diesen Platz',
     hint: 'Entfernungen sind Luftlinie.',
-    amenities: {
-      toilet: 'WC',
-      fountain: 'Wasser',
-      bin: 'Müll',
-    },
   },
   sunset: {
     inHours: 'Sonnen\u00ADuntergang in {{hours}} Std. {{minutes}} Min.',

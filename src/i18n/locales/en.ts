@@ -1,3 +1,5 @@
+import { SPOT_LABELS } from '@gingham/contract';
+
 export const en = {
   common: {
     appName: 'Gingham',
@@ -20,23 +22,7 @@ export const en = {
     Profile: 'Profile',
     addSpot: 'Add spot',
   },
-  spotTypes: {
-    bench: 'Bench',
-    table: 'Picnic table',
-    viewpoint: 'Viewpoint',
-    fountain: 'Drinking fountain',
-    toilet: 'Toilet',
-    bin: 'Waste bin',
-  },
-  features: {
-    shaded: 'Shaded',
-    sunny: 'Sunny',
-    wheelchairAccessible: 'Wheelchair accessible',
-    parkingNearby: 'Parking nearby',
-    niceView: 'Nice view',
-    calm: 'Calm',
-    covered: 'Covered',
-  },
+  ...SPOT_LABELS.en,
   attributeHints: {
     wheelchairAccessible: 'Reachable and usable without steps, on firm ground',
     parkingNearby: 'A short walk from the car',
@@ -44,22 +30,10 @@ export const en = {
     calm: 'Away from noise and crowds',
     covered: 'Sheltered from the rain',
   },
-  details: {
-    backrest: {
-      question: 'Has a backrest',
-      yes: 'Backrest',
-      no: 'No backrest',
-    },
-    fee: {
-      question: 'Charges a fee',
-      yes: 'Paid',
-      no: 'Free',
-    },
-    changingTable: {
-      question: 'Has a changing table',
-      yes: 'Changing table',
-      no: 'No changing table',
-    },
+  detailQuestions: {
+    backrest: 'Has a backrest',
+    fee: 'Charges a fee',
+    changingTable: 'Has a changing table',
   },
   map: {
     spotCount_one: '{{count}} spot here',
@@ -133,11 +107,6 @@ export const en = {
   around: {
     title: 'Around this spot',
     hint: 'Distances are straight lines.',
-    amenities: {
-      toilet: 'Toilet',
-      fountain: 'Water',
-      bin: 'Bin',
-    },
   },
   sunset: {
     inHours: 'Sunset in {{hours}} h {{minutes}} min',

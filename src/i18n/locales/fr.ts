@@ -1,4 +1,6 @@
 // Written by a language model.
+import { SPOT_LABELS } from '@gingham/contract';
+
 import type { en } from './en';
 
 export const fr: typeof en = {
@@ -23,23 +25,7 @@ export const fr: typeof en = {
     Profile: 'Profil',
     addSpot: 'Ajouter un coin',
   },
-  spotTypes: {
-    bench: 'Banc',
-    table: 'Table de pique-nique',
-    viewpoint: 'Point de vue',
-    fountain: 'Fontaine à boire',
-    toilet: 'Toilettes',
-    bin: 'Poubelle',
-  },
-  features: {
-    shaded: 'Ombragé',
-    sunny: 'Ensoleillé',
-    wheelchairAccessible: 'Accessible en fauteuil',
-    parkingNearby: 'Parking proche',
-    niceView: 'Belle vue',
-    calm: 'Calme',
-    covered: 'Abrité',
-  },
+  ...SPOT_LABELS.fr,
   attributeHints: {
     wheelchairAccessible: 'Accès et usage sans marche, sur sol ferme',
     parkingNearby: 'À quelques pas de la voiture',
@@ -47,22 +33,10 @@ export const fr: typeof en = {
     calm: 'Loin du bruit et de la foule',
     covered: 'À l’abri de la pluie',
   },
-  details: {
-    backrest: {
-      question: 'Avec dossier',
-      yes: 'Avec dossier',
-      no: 'Sans dossier',
-    },
-    fee: {
-      question: 'Accès payant',
-      yes: 'Payant',
-      no: 'Gratuit',
-    },
-    changingTable: {
-      question: 'Avec table à langer',
-      yes: 'Table à langer',
-      no: 'Sans table à langer',
-    },
+  detailQuestions: {
+    backrest: 'Avec dossier',
+    fee: 'Accès payant',
+    changingTable: 'Avec table à langer',
   },
   map: {
     spotCount_one: '{{count}} coin ici',
@@ -136,11 +110,6 @@ export const fr: typeof en = {
   around: {
     title: 'Autour de ce coin',
     hint: 'Distances à vol d’oiseau.',
-    amenities: {
-      toilet: 'WC',
-      fountain: 'Eau',
-      bin: 'Poubelle',
-    },
   },
   sunset: {
     inHours: 'Coucher du soleil dans {{hours}} h {{minutes}} min',

@@ -54,6 +54,7 @@ export const SPOT_FORM_SCENES: Record<string, Scene> = {
     return app.getText(app.labels.draft.leaveQuestion);
   },
   async 'form-photos'(app) {
+    // An earlier run of this scene saved a spot here, which would raise the duplicate warning.
     await app.backend.database.pool.query(
       `UPDATE spots SET lat = 0 WHERE lat = ${REMOTE_POSITION.lat}`,
     );

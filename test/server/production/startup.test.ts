@@ -59,17 +59,14 @@ describe('settings', () => {
     ['AUTH_SECRET', 'is missing', undefined],
     ['MEDIA_DIR', 'is a file', resolveProjectPath('package.json')],
     ['PORT', 'is in use', new URL(backend.server.url).port],
-  ])(
-    'the server exits with a message that names %s when it %s',
-    async (name, _problem, value) => {
-      const { exit } = spawnNode(['server/dist/main.js'], { ...environment, [name]: value });
+  ])('the server exits with a message that names %s when it %s', async (name, _problem, value) => {
+    const { exit } = spawnNode(['server/dist/main.js'], { ...environment, [name]: value });
 
-      expect(await exit).toEqual({
-        exitCode: 1,
-        output: expect.stringMatching(`Invalid settings\\. .*${name}: `),
-      });
-    },
-  );
+    expect(await exit).toEqual({
+      exitCode: 1,
+      output: expect.stringMatching(`Invalid settings\\. .*${name}: `),
+    });
+  });
 });
 
 // These tests advance one database through its states, in order.

@@ -1,4 +1,6 @@
 // Model-written translation.
+import { SPOT_LABELS } from '@gingham/contract';
+
 import { germanLegalTexts } from '../legal/de.ts';
 import type { Translation } from './en.ts';
 
@@ -11,29 +13,7 @@ export const de: Translation = {
     deleteAccount: 'Konto löschen',
     contact: 'Kontakt',
   },
-  spotTypes: {
-    bench: 'Bank',
-    table: 'Picknicktisch',
-    viewpoint: 'Aussichtspunkt',
-    fountain: 'Trinkbrunnen',
-    toilet: 'Toilette',
-    bin: 'Mülleimer',
-  },
-  amenities: { toilet: 'WC', fountain: 'Wasser', bin: 'Müll' },
-  attributes: {
-    shaded: 'Schattig',
-    sunny: 'Sonnig',
-    wheelchairAccessible: 'Rollstuhlgerecht',
-    parkingNearby: 'Parkplatz nah',
-    niceView: 'Schöne Aussicht',
-    calm: 'Ruhig',
-    covered: 'Überdacht',
-  },
-  details: {
-    backrest: { yes: 'Mit Lehne', no: 'Ohne Lehne' },
-    fee: { yes: 'Kostenpflichtig', no: 'Kostenlos' },
-    changingTable: { yes: 'Wickeltisch', no: 'Kein Wickeltisch' },
-  },
+  ...SPOT_LABELS.de,
   spotPage: {
     labels: {
       photos: 'Fotos',

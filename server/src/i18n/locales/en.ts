@@ -1,3 +1,5 @@
+import { SPOT_LABELS } from '@gingham/contract';
+
 import { englishLegalTexts } from '../legal/en.ts';
 
 export const en = {
@@ -9,29 +11,7 @@ export const en = {
     deleteAccount: 'Delete account',
     contact: 'Contact',
   },
-  spotTypes: {
-    bench: 'Bench',
-    table: 'Picnic table',
-    viewpoint: 'Viewpoint',
-    fountain: 'Drinking fountain',
-    toilet: 'Toilet',
-    bin: 'Waste bin',
-  },
-  amenities: { toilet: 'Toilet', fountain: 'Water', bin: 'Bin' },
-  attributes: {
-    shaded: 'Shaded',
-    sunny: 'Sunny',
-    wheelchairAccessible: 'Wheelchair accessible',
-    parkingNearby: 'Parking nearby',
-    niceView: 'Nice view',
-    calm: 'Calm',
-    covered: 'Covered',
-  },
-  details: {
-    backrest: { yes: 'Backrest', no: 'No backrest' },
-    fee: { yes: 'Paid', no: 'Free' },
-    changingTable: { yes: 'Changing table', no: 'No changing table' },
-  },
+  ...SPOT_LABELS.en,
   spotPage: {
     labels: {
       photos: 'Photos',

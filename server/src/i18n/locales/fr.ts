@@ -1,4 +1,6 @@
 // Model-written translation.
+import { SPOT_LABELS } from '@gingham/contract';
+
 import { frenchLegalTexts } from '../legal/fr.ts';
 import type { Translation } from './en.ts';
 
@@ -11,29 +13,7 @@ export const fr: Translation = {
     deleteAccount: 'Supprimer le compte',
     contact: 'Contact',
   },
-  spotTypes: {
-    bench: 'Banc',
-    table: 'Table de pique-nique',
-    viewpoint: 'Point de vue',
-    fountain: 'Fontaine à boire',
-    toilet: 'Toilettes',
-    bin: 'Poubelle',
-  },
-  amenities: { toilet: 'WC', fountain: 'Eau', bin: 'Poubelle' },
-  attributes: {
-    shaded: 'Ombragé',
-    sunny: 'Ensoleillé',
-    wheelchairAccessible: 'Accessible en fauteuil',
-    parkingNearby: 'Parking proche',
-    niceView: 'Belle vue',
-    calm: 'Calme',
-    covered: 'Abrité',
-  },
-  details: {
-    backrest: { yes: 'Avec dossier', no: 'Sans dossier' },
-    fee: { yes: 'Payant', no: 'Gratuit' },
-    changingTable: { yes: 'Table à langer', no: 'Sans table à langer' },
-  },
+  ...SPOT_LABELS.fr,
   spotPage: {
     labels: {
       photos: 'Photos',

@@ -116,7 +116,7 @@ export type AroundList = z.output<typeof aroundListSchema>;
 export type AroundItem = AroundList['items'][number];
 
 /** Something stated about a spot: a boolean attribute or a known sun exposure. */
-export type SpotFeature = SpotAttribute | Exclude<SunExposure, 'unknown'>;
+export type SpotFeature = SpotAttribute | Exclude<Spot['sunExposure'], 'unknown'>;
 
 export function listSpotFeatures(spot: Spot): SpotFeature[] {
   const attributes = SPOT_ATTRIBUTES.filter((attribute) => spot[attribute]);

@@ -1,5 +1,5 @@
 import { isInBounds } from '@gingham/contract';
-import { type ReactNode, useDeferredValue, useMemo } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -30,13 +30,14 @@ export function ExploreScreen(): ReactNode {
   useAndroidBack(selection.isListOpen || selectedSpot !== undefined, clearSelection);
 
   const { clusterSpotIds } = selection;
+  // Unlike the markers, this must not be deferred: FlashList mutates its layout while rendering.
   const listContent = useMemo(() => {
     const visibleSpots = spots.filter((spot) => isInBounds(spot, viewport.bounds));
     const clusterSpots = visibleSpots.filter(({ id }) => clusterSpotIds?.includes(id));
     const listedSpots = clusterSpots.length > 0 ? clusterSpots : visibleSpots;
     return { spots: listedSpots, mapCenter: viewport.center, loadState };
   }, [spots, viewport, clusterSpotIds, loadState]);
-  const deferredListContent = useDeferredValue(listContent);
+
   const isEmpty = loadState === 'ready' && listContent.spots.length === 0 && !isTruncated;
 
   return (
@@ -74,7 +75,7 @@ export function ExploreScreen(): ReactNode {
         )}
       </View>
       <SpotListSheet
-        {...deferredListContent}
+        {...listContent}
         snapIndex={selection.snapIndex}
         onSnapIndexChange={selection.setSnapIndex}
       />

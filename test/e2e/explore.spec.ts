@@ -85,6 +85,18 @@ test('the list shows the spots in view, nearest first', async ({ app, backend })
   await expect.poll(() => app.listRowTitles('\\w+ bench')).toEqual(['Near bench', 'Far bench']);
 });
 
+test('the list can be dragged fully open', async ({ app, backend }) => {
+  await createOwnedSpot(backend);
+  await app.open();
+  const header = app.getButton(/^1 spot here/);
+  await header.hover();
+
+  await app.drag({ x: 60, y: (await header.boundingBox()).y + 20 }, 0, -620);
+
+  await expect(app.getText('Nearest first')).toBeVisible();
+  await expect.poll(async () => (await header.boundingBox()).y).toBeLessThan(60);
+});
+
 test('pressing a cluster zooms in until it splits', async ({ app, backend }) => {
   await createOwnedSpot(backend, offsetFromDevice({ eastM: -15 }));
   await createOwnedSpot(backend, offsetFromDevice({ eastM: 15 }));

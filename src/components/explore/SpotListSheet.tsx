@@ -23,6 +23,7 @@ import { sortByDistance } from '@/utils/distance';
 const HEADER_CHROME_HEIGHT = 42;
 
 const MAX_SORT_LABEL_FONT_SCALE = 1.3;
+const RESTING_INDEX_TOLERANCE = 0.02;
 
 export function useCollapsedListHeight(): number {
   const { fontScale } = useWindowDimensions();
@@ -59,11 +60,17 @@ export const SpotListSheet = memo(function SpotListSheet({
   const [isRaised, setIsRaised] = useState(false);
   const animatedIndex = useSharedValue(0);
   useAnimatedReaction(
-    () => animatedIndex.get() > 0.02,
+    () => animatedIndex.get() > RESTING_INDEX_TOLERANCE,
     (isAboveRest, wasAboveRest) => {
       if (isAboveRest !== wasAboveRest) scheduleOnRN(setIsRaised, isAboveRest);
     },
   );
+
+  function toggleSheet(): void {
+    // A drag that started on the header can also end as a press.
+    if (Math.abs(animatedIndex.get() - snapIndex) > RESTING_INDEX_TOLERANCE) return;
+    onSnapIndexChange(isOpen ? LIST_SNAP_INDEXES.collapsed : LIST_SNAP_INDEXES.half);
+  }
 
   return (
     <BottomSheet
@@ -82,13 +89,7 @@ export const SpotListSheet = memo(function SpotListSheet({
       accessibilityLabel={null}
     >
       <View className="flex-1 rounded-t-xl border border-b-0 border-line bg-background">
-        <Touchable
-          aria-expanded={isOpen}
-          onPress={() =>
-            onSnapIndexChange(isOpen ? LIST_SNAP_INDEXES.collapsed : LIST_SNAP_INDEXES.half)
-          }
-          className="px-4 pb-5"
-        >
+        <Touchable aria-expanded={isOpen} onPress={toggleSheet} className="px-4 pb-5">
           <SheetGrabber />
           <View className="flex-row items-center justify-between gap-3">
             <Text variant="row" numberOfLines={1} className="shrink font-extrabold">

@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { APP_URL } from './e2e/support/addresses.ts';
@@ -7,7 +9,8 @@ export default defineConfig({
   outputDir: '.output/playwright',
   globalSetup: ['./support/global-setup.ts', './e2e/support/export-preview.ts'],
   fullyParallel: true,
-  workers: '75%',
+  // Each worker runs its own server, database and browser.
+  workers: Math.min(availableParallelism(), 4),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -1,7 +1,7 @@
 import type { Coordinates, Spot } from '@gingham/contract';
 import BottomSheet, { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { FlashList } from '@shopify/flash-list';
-import { memo, type ReactNode, useMemo, useState } from 'react';
+import { memo, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
@@ -66,6 +66,9 @@ export const SpotListSheet = memo(function SpotListSheet({
     },
   );
 
+  const sheetRef = useRef<BottomSheet>(null);
+  useEffect(() => sheetRef.current?.snapToIndex(snapIndex), [snapIndex]);
+
   function toggleSheet(): void {
     // A drag that started on the header can also end as a press.
     if (Math.abs(animatedIndex.get() - snapIndex) > RESTING_INDEX_TOLERANCE) return;
@@ -74,7 +77,7 @@ export const SpotListSheet = memo(function SpotListSheet({
 
   return (
     <BottomSheet
-      index={snapIndex}
+      ref={sheetRef}
       animatedIndex={animatedIndex}
       snapPoints={snapPoints}
       topInset={insets.top}

@@ -70,8 +70,6 @@ export const SpotListSheet = memo(function SpotListSheet({
   useEffect(() => sheetRef.current?.snapToIndex(snapIndex), [snapIndex]);
 
   function toggleSheet(): void {
-    // A drag that started on the header can also end as a press.
-    if (Math.abs(animatedIndex.get() - snapIndex) > RESTING_INDEX_TOLERANCE) return;
     onSnapIndexChange(isOpen ? LIST_SNAP_INDEXES.collapsed : LIST_SNAP_INDEXES.half);
   }
 

@@ -10,7 +10,6 @@ import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import type { FavouriteItem } from '@/hooks/useFavourites';
-import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { formatDate } from '@/utils/dates';
 import { getSpotTitle } from '@/utils/spot-title';
 
@@ -21,16 +20,10 @@ interface FavouriteRowProps {
 
 export function FavouriteRow({ favourite, onRemove }: FavouriteRowProps): ReactNode {
   const { t, i18n } = useTranslation();
-  const navigation = useRootNavigation();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const isSwipingRef = useRef(false);
-  const { spot, spotId, createdAt, isRemoved } = favourite;
+  const { spot, createdAt, isRemoved } = favourite;
   const placeholderTitle = t(isRemoved ? 'spot.unavailable' : 'favourites.notCached');
   const title = spot ? getSpotTitle(spot, t) : placeholderTitle;
-
-  function openSpot(): void {
-    if (!isSwipingRef.current) navigation.navigate('SpotDetail', { spotId });
-  }
 
   function finishSwipe(): void {
     onRemove();
@@ -42,8 +35,6 @@ export function FavouriteRow({ favourite, onRemove }: FavouriteRowProps): ReactN
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
-      onSwipeableClose={() => (isSwipingRef.current = false)}
       onSwipeableOpen={finishSwipe}
       renderRightActions={() => (
         <View
@@ -59,7 +50,7 @@ export function FavouriteRow({ favourite, onRemove }: FavouriteRowProps): ReactN
     >
       <View className="flex-row items-center rounded-lg border border-line bg-card p-3 pr-1">
         {spot ? (
-          <SpotRow spot={spot} hasChevron={false} onPress={openSpot} containerClassName="flex-1" />
+          <SpotRow spot={spot} hasChevron={false} containerClassName="flex-1" />
         ) : (
           <View className="flex-1 flex-row items-center gap-3">
             <IconTile

@@ -20,17 +20,9 @@ interface SpotRowProps extends Pick<
 > {
   spot: Spot;
   hasChevron?: boolean;
-  /** Replaces opening the spot's detail. */
-  onPress?: () => void;
 }
 
-export function SpotRow({
-  spot,
-  hasChevron = true,
-  onPress,
-  className,
-  ...props
-}: SpotRowProps): ReactNode {
+export function SpotRow({ spot, hasChevron = true, className, ...props }: SpotRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const distanceLabel = useDistanceLabel(spot);
@@ -43,7 +35,7 @@ export function SpotRow({
   return (
     <Touchable
       aria-label={[title, ...subtitleParts, ...featureLabels].join(', ')}
-      onPress={onPress ?? (() => navigation.navigate('SpotDetail', { spotId: spot.id }))}
+      onPress={() => navigation.navigate('SpotDetail', { spotId: spot.id })}
       className={mergeClasses('flex-row items-center gap-3', className)}
       {...props}
     >

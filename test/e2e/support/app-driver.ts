@@ -148,7 +148,9 @@ export class AppDriver {
     const { mouse } = this.page;
     await mouse.move(from.x, from.y);
     await mouse.down();
-    await mouse.move(from.x + deltaX, from.y + deltaY, { steps: 8 });
+    // A gesture ignores the movement before it activates, so each step must be short.
+    const steps = Math.max(8, Math.ceil(Math.hypot(deltaX, deltaY) / 20));
+    await mouse.move(from.x + deltaX, from.y + deltaY, { steps });
     // Resting before the release prevents inertia, so the distance is exact.
     await this.page.waitForTimeout(100);
     await mouse.up();
